@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { ACCOUNT_LABELS, ACCOUNT_TYPES } from '../../domain/accounts.js';
+import { requireApprovedIdentity } from '../auth/sessionGuard.js';
+import { ApiError } from '../http/errors.js';
+import { parseInput } from '../http/validation.js';
+import {
+  handleAccountOpened,
+  listUserAccounts,
+  openAccount,
+  requireUserAccount,
+  serializeAccount,
+} from './accounts.js';
+import { getCashBreakdown } from './cashBreakdown.js';
+
+const newAccountSchema = z.object({ type: z.enum(ACCOUNT_TYPES, 'Choose an account type.') });
+
+function openAdditionalAccount(context, userId, type) {
+  if (listUserAccounts(context, userId).some((account) => account.type === type)) {
+    const message = `You already have a ${ACCOUNT_LABELS[type]} account.`;
+    throw new ApiError(409, { code: 'account_exists', message, field: 'type' });
+  }
+  return openAccount(context, userId, type);
+}
+
+export function registerAccounts(context, { investor: router }) {
+  router.get('/accounts', ({ session }, response) => {
+    const accounts = listUserAccounts(context, session.userId);
+    const items = accounts.map((account) => serializeAccount(context, account));
+    response.json({ items, next: null });
+  });
+
+  router.post('/accounts', requireApprovedIdentity, async ({ session, body }, response) => {
+    const { type } = parseInput(newAccountSchema, body);
+    const account = await context.db.write(() =>
+      openAdditionalAccount(context, session.userId, type),
+    );
+    response.status(201).json(serializeAccount(context, account));
+  });
+
+  router.get('/accounts/:id/cash', ({ session, params }, response) => {
+    const account = requireUserAccount(context, session.userId, params.id);
+    response.json(getCashBreakdown(context, account));
+  });
+
+  context.partnerEventHandlers.set('account.opened', handleAccountOpened);
+}

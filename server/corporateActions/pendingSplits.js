@@ -1,0 +1,52 @@
+import { formatAssetLabel, formatUnits } from '../../domain/assets.js';
+import { findAccount } from '../accounts/accounts.js';
+import { getHolding, recordSplit } from '../holdings/holdings.js';
+import { publishToUser } from '../live/publish.js';
+import { getAssetSummary } from '../market/assets.js';
+import { createNotice } from '../notices/createNotice.js';
+import { listOpenOrders } from '../orders/orderQueries.js';
+
+function listPendingSplits({ db }, { accountId, symbol }) {
+  return db.all(
+    `SELECT splitCount, ratio FROM pending_splits JOIN splits USING (symbol, splitCount)
+     WHERE accountId = ? AND symbol = ? ORDER BY splitCount`,
+    accountId,
+    symbol,
+  );
+}
+
+export function checkNoPendingSplit(context, position) {
+  if (listPendingSplits(context, position).length === 0) return null;
+  const message = "We're updating this position after a stock split. Try again in a moment.";
+  return { code: 'split_pending', message, field: 'symbol' };
+}
+
+function applySplit(context, account, position, split) {
+  const quantityBefore = getHolding(context, position).quantity;
+  if (quantityBefore === '0') return;
+  const { quantity } = recordSplit(context, position, split);
+  const asset = getAssetSummary(context, position.symbol);
+  createNotice(context, {
+    userId: account.userId,
+    kind: 'account',
+    title: `${formatAssetLabel(asset)} has split`,
+    body: `Your ${formatUnits(quantityBefore, asset)} became ${formatUnits(quantity, asset)}. What you paid in total is unchanged.`,
+    symbol: asset.symbol,
+  });
+  publishToUser(context, account.userId, 'split', () => ({ symbol: asset.symbol }));
+}
+
+/** Scales a position, unless an open order could still fill in the units from before the split. */
+export function applyPendingSplits(context, { accountId, symbol }) {
+  const position = { accountId, symbol };
+  const splits = listPendingSplits(context, position);
+  if (splits.length === 0) return;
+  const account = findAccount(context, accountId);
+  if (listOpenOrders(context, account).some((order) => order.symbol === symbol)) return;
+
+  for (const split of splits) applySplit(context, account, position, split);
+  context.db.run(
+    'DELETE FROM pending_splits WHERE accountId = :accountId AND symbol = :symbol',
+    position,
+  );
+}

@@ -1,0 +1,61 @@
+/**
+ * Lets the writes of one event-loop turn share a commit, and so one disk flush.
+ * Each write has its own savepoint, so one that throws undoes only itself. A batch runs
+ * synchronously from BEGIN to COMMIT, so no reader ever sees uncommitted rows.
+ */
+export function createGroupCommit(connection) {
+  const runInTransaction = connection.transaction((work) => work());
+  let queuedWrites = [];
+  let commitCallbacks = [];
+
+  /** Inside a write, runs `work` so that its changes are undone if it throws. */
+  function runInSavepoint(work) {
+    const callbackCount = commitCallbacks.length;
+    try {
+      return runInTransaction(work);
+    } catch (error) {
+      commitCallbacks.length = callbackCount;
+      throw error;
+    }
+  }
+
+  function runWrite({ work, resolve, reject }) {
+    try {
+      const result = runInSavepoint(work);
+      return () => resolve(result);
+    } catch (error) {
+      // A full disk or an I/O error rolls back the whole transaction, not only the savepoint.
+      if (!connection.inTransaction) throw error;
+      return () => reject(error);
+    }
+  }
+
+  function commitQueuedWrites() {
+    const writes = queuedWrites;
+    queuedWrites = [];
+    commitCallbacks = [];
+    let settleCallbacks;
+    try {
+      settleCallbacks = runInTransaction.immediate(() => writes.map(runWrite));
+    } catch (error) {
+      for (const { reject } of writes) reject(error);
+      return;
+    }
+    for (const callback of [...settleCallbacks, ...commitCallbacks]) callback();
+  }
+
+  /** Runs the synchronous function `work` atomically. Resolves to its result once durable. */
+  function write(work) {
+    return new Promise((resolve, reject) => {
+      if (queuedWrites.length === 0) setImmediate(commitQueuedWrites);
+      queuedWrites.push({ work, resolve, reject });
+    });
+  }
+
+  /** Inside a write, defers `callback` until the commit. It is dropped on rollback. */
+  function afterCommit(callback) {
+    commitCallbacks.push(callback);
+  }
+
+  return { write, runInSavepoint, afterCommit };
+}

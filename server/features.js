@@ -1,0 +1,22 @@
+import { registerAccounts } from './accounts/index.js';
+import { registerActivity } from './activity/index.js';
+import { registerAuth } from './auth/index.js';
+import { registerCorporateActions } from './corporateActions/index.js';
+import { registerHoldings } from './holdings/index.js';
+import { registerMarket } from './market/index.js';
+import { registerOrders } from './orders/index.js';
+import { registerPartnerLink } from './partner/index.js';
+import { registerTransfers } from './transfers/index.js';
+
+/** Each takes (context, routers), and adds its routes, jobs and event handlers. */
+export const FEATURES = [
+  registerAuth,
+  registerOrders,
+  registerMarket,
+  registerAccounts,
+  registerPartnerLink,
+  registerHoldings,
+  registerCorporateActions,
+  registerTransfers,
+  registerActivity,
+];

@@ -1,0 +1,27 @@
+import express from 'express';
+import { createSessionGuard } from '../auth/sessionGuard.js';
+import { createErrorHandler } from './errorHandler.js';
+import { ApiError } from './errors.js';
+
+const MAX_BODY_SIZE = '16kb';
+
+function disableCaching(_request, response, next) {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+function refuseUnknownRoute() {
+  throw new ApiError(404, { code: 'not_found', message: 'There is no such API route.' });
+}
+
+/** Mounts the features' routes behind the guard that each group needs. */
+export function createApiRouter(context, routers) {
+  return express
+    .Router()
+    .use(disableCaching, express.json({ limit: MAX_BODY_SIZE }))
+    .get('/health', (_request, response) => response.status(204).end())
+    .use(routers.public)
+    .use('/ops', createSessionGuard(context, 'staff'), routers.staff, refuseUnknownRoute)
+    .use(createSessionGuard(context, 'investor'), routers.investor, refuseUnknownRoute)
+    .use(createErrorHandler(context));
+}

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { isOrderOpen } from '../../domain/orderProgress.js';
+import { orderRequestSchema } from '../../domain/orderRequest.js';
+import { SECOND_MS } from '../../domain/time.js';
+import { ApiError, requireFound } from '../http/errors.js';
+import {
+  createRecordOnce,
+  findIdempotencyRecord,
+  readIdempotencyKey,
+} from '../http/idempotency.js';
+import { createPage, pageQuerySchema } from '../http/paging.js';
+import { parseInput } from '../http/validation.js';
+import { requireApprovedIdentity } from '../auth/sessionGuard.js';
+import { handleEventDismissed, handleOrderFilled } from './bookFill.js';
+import { followUpOverdueOrders, requestCancel } from './cancelOrder.js';
+import { handleOrderClosed } from './closeOrder.js';
+import { findOrder, listUserOrders, requireUserOrder } from './orderQueries.js';
+import { placeOrder } from './placeOrder.js';
+import { publishOrder, serializeOrder, serializeOrderDetail } from './serializeOrder.js';
+
+const orderListQuerySchema = pageQuerySchema.extend({
+  state: z.enum(['open', 'past'], 'state must be open or past.').optional(),
+});
+
+function cancelUserOrder(context, userId, orderId) {
+  const order = requireUserOrder(context, userId, orderId);
+  if (order.status === 'cancelled') return order;
+  if (!isOrderOpen(order)) {
+    const message = `This order was already ${order.status}, so it can't be cancelled.`;
+    throw new ApiError(409, { code: 'order_closed', message });
+  }
+  requestCancel(context, order, 'user_cancelled');
+  return findOrder(context, orderId);
+}
+
+function addOrderRoutes(context, router) {
+  router.post('/orders', requireApprovedIdentity, async (request, response) => {
+    const { userId } = request.session;
+    const key = readIdempotencyKey(request);
+    const input = parseInput(orderRequestSchema, request.body);
+    const order = await context.db.write(() =>
+      createRecordOnce(context, {
+        userId,
+        key,
+        input,
+        createRecord: () => placeOrder(context, userId, input),
+        findRecord: (orderId) => findOrder(context, orderId),
+      }),
+    );
+    response.status(201).json(serializeOrder(context, order));
+  });
+
+  router.get('/orders', ({ session, query }, response) => {
+    const filters = parseInput(orderListQuerySchema, query);
+    const orders = listUserOrders(context, { ...filters, userId: session.userId });
+    response.json(createPage(orders, filters, (order) => serializeOrder(context, order)));
+  });
+
+  router.get('/orders/:id', ({ session, params }, response) => {
+    const order = requireUserOrder(context, session.userId, params.id);
+    response.json(serializeOrderDetail(context, order));
+  });
+
+  router.delete('/orders/:id', async ({ session, params }, response) => {
+    const order = await context.db.write(() => cancelUserOrder(context, session.userId, params.id));
+    response.json(serializeOrder(context, order));
+  });
+
+  // Tells an app that lost the reply whether its order was placed, without placing it.
+  router.get('/order-submissions/:key', ({ session, params }, response) => {
+    const record = requireFound(
+      findIdempotencyRecord(context, session.userId, params.key),
+      'order',
+    );
+    response.json(
+      serializeOrder(context, requireUserOrder(context, session.userId, record.recordId)),
+    );
+  });
+}
+
+export function registerOrders(context, routers) {
+  addOrderRoutes(context, routers.investor);
+  context.partnerEventHandlers.set('order.filled', handleOrderFilled);
+  context.partnerEventHandlers.set('order.closed', handleOrderClosed);
+  context.events.on('eventDismissed', (dismissal) => handleEventDismissed(context, dismissal));
+  context.events.on('eventSetAside', ({ orderId }) => {
+    if (orderId) publishOrder(context, findOrder(context, orderId));
+  });
+  context.scheduler.addJob({
+    name: 'follow-up-orders',
+    intervalMs: 5 * SECOND_MS,
+    run: (options) => followUpOverdueOrders(context, options),
+  });
+}

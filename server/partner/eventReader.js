@@ -1,0 +1,48 @@
+import { SqliteError } from 'better-sqlite3';
+import { applyEvent } from './applyEvent.js';
+import { InvalidEventError } from './errors.js';
+import { setEventAside } from './setAsideEvents.js';
+
+const PAGE_SIZE = 200;
+
+export function getEventSequence({ db }) {
+  return db.get('SELECT eventSequence FROM partner_cursor').eventSequence;
+}
+
+function isStorageFailure(error) {
+  return error instanceof SqliteError && !error.code.startsWith('SQLITE_CONSTRAINT');
+}
+
+function applyOrSetAside(context, event) {
+  try {
+    context.db.runInSavepoint(() => applyEvent(context, event));
+  } catch (error) {
+    // A storage failure is not the event's fault, so the page is read again later.
+    if (isStorageFailure(error)) throw error;
+    if (!(error instanceof InvalidEventError)) {
+      context.logger.error({ err: error, sequence: event.sequence }, 'Event handler failed');
+    }
+    setEventAside(context, event, error);
+  }
+}
+
+function applyEventPage(context, events) {
+  let eventSequence = getEventSequence(context);
+  // A concurrent read may already have applied part of this page.
+  for (const event of events.filter(({ sequence }) => sequence > eventSequence)) {
+    applyOrSetAside(context, event);
+    eventSequence = Math.max(eventSequence, event.sequence);
+  }
+  context.db.run('UPDATE partner_cursor SET eventSequence = ?', eventSequence);
+}
+
+/** Applies every event after the stored cursor. The cursor commits together with the effects. */
+export async function readEvents(context, { signal, waitMs = 0 }) {
+  const { db, partner } = context;
+  let events;
+  do {
+    const after = getEventSequence(context);
+    ({ events } = await partner.listEvents({ after, limit: PAGE_SIZE, waitMs, signal }));
+    if (events.length > 0) await db.write(() => applyEventPage(context, events));
+  } while (events.length === PAGE_SIZE);
+}

@@ -1,0 +1,49 @@
+import { listOpenTaxYears } from '../../domain/ira.js';
+import { transferRequestSchema } from '../../domain/transfers.js';
+import { requireApprovedIdentity } from '../auth/sessionGuard.js';
+import { createRecordOnce, readIdempotencyKey } from '../http/idempotency.js';
+import { createPage, pageQuerySchema } from '../http/paging.js';
+import { parseInput } from '../http/validation.js';
+import { createTransfer } from './createTransfer.js';
+import { handleTransferEnded } from './endTransfer.js';
+import {
+  findTransfer,
+  getIraContributions,
+  listUserTransfers,
+  serializeTransfer,
+} from './transferQueries.js';
+
+export function registerTransfers(context, { investor: router }) {
+  router.post('/transfers', requireApprovedIdentity, async (request, response) => {
+    const { userId } = request.session;
+    const key = readIdempotencyKey(request);
+    const input = parseInput(transferRequestSchema, request.body);
+    const transfer = await context.db.write(() =>
+      createRecordOnce(context, {
+        userId,
+        key,
+        input,
+        createRecord: () => createTransfer(context, userId, input),
+        findRecord: (transferId) => findTransfer(context, transferId),
+      }),
+    );
+    response.status(201).json(serializeTransfer(context, transfer));
+  });
+
+  router.get('/transfers', ({ session, query }, response) => {
+    const paging = parseInput(pageQuerySchema, query);
+    const transfers = listUserTransfers(context, { ...paging, userId: session.userId });
+    response.json(
+      createPage(transfers, paging, (transfer) => serializeTransfer(context, transfer)),
+    );
+  });
+
+  router.get('/ira-contributions', requireApprovedIdentity, ({ session }, response) => {
+    const items = listOpenTaxYears(context.clock.now()).map((taxYear) =>
+      getIraContributions(context, session.userId, taxYear),
+    );
+    response.json({ items, next: null });
+  });
+
+  context.partnerEventHandlers.set('transfer.ended', handleTransferEnded);
+}
