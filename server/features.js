@@ -2,6 +2,7 @@ import { registerAccounts } from './accounts/index.js';
 import { registerActivity } from './activity/index.js';
 import { registerAuth } from './auth/index.js';
 import { registerCorporateActions } from './corporateActions/index.js';
+import { registerHistory } from './history/index.js';
 import { registerHoldings } from './holdings/index.js';
 import { registerMarket } from './market/index.js';
 import { registerOrders } from './orders/index.js';
@@ -19,4 +20,5 @@ export const FEATURES = [
   registerCorporateActions,
   registerTransfers,
   registerActivity,
+  registerHistory,
 ];

@@ -9,7 +9,9 @@ function createNumberParser({ decimalMark, thousandsMark }) {
   const pattern = new RegExp(
     `^(?=.?\\d)(${integerPattern})(?:[${decimalMark}](\\d*))?(E[+-]?\\d{1,2}|[KMB])?$`,
   );
+  const plainPattern = new RegExp(`^\\d+([${decimalMark}]\\d+)?$`);
   return (text) => {
+    if (plainPattern.test(text)) return text.replace(',', '.');
     const match = pattern.exec(text.replace(IGNORED_CHARACTERS, '').toUpperCase());
     if (!match) return null;
     const [, integerPart, fractionPart, suffix = ''] = match;

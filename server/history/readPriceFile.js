@@ -9,6 +9,7 @@ import { PriceFileError } from './priceFileError.js';
 import { parsePriceTable } from './priceTable.js';
 
 const MAX_FILE_MEGABYTES = 20;
+const CANONICAL_PRICE_PATTERN = /^(0|[1-9]\d*)\.\d{0,11}[1-9]$/;
 const MIN_WEEKLY_INTERVAL_DAYS = 6;
 const MIN_MONTHLY_INTERVAL_DAYS = 26;
 
@@ -20,9 +21,8 @@ function createBar(row, parseDateText, readNumber) {
   function readPrice(field) {
     const literal = readNumber(row, field);
     if (literal === null || Number(close) === 0) return null;
-    const price = roundPrice(
-      adjustedClose === close ? literal : Decimal(literal).times(adjustedClose).div(close),
-    ).toString();
+    if (adjustedClose === close && CANONICAL_PRICE_PATTERN.test(literal)) return literal;
+    const price = roundPrice(Decimal(literal).times(adjustedClose).div(close)).toString();
     return price === '0' ? null : price;
   }
 

@@ -1,0 +1,57 @@
+import { MINUTE_MS } from '../../domain/time.js';
+import { findAsset } from '../market/assets.js';
+import { PartnerError } from '../partner/errors.js';
+import { getLastFinishedDate } from './barDates.js';
+import { findFirstBarDate, listAppliedSplits, scaleToCurrentUnit } from './barStore.js';
+import { deduplicateCall } from './caches.js';
+import { downloadNewBars, findDownloadState } from './downloadBars.js';
+
+const MISSING_BAR_RETRY_DELAY_MS = 5 * MINUTE_MS;
+
+function isUpToDate(context, asset) {
+  const state = findDownloadState(context, asset.symbol);
+  if (!state) return false;
+  const nowMs = context.clock.now();
+  const lastFinishedDate = getLastFinishedDate(asset, nowMs);
+  if (state.lastDownloadedDate >= lastFinishedDate) return true;
+  // The partner may publish a bar late, or never for a halted asset.
+  return (
+    nowMs - state.checkedAtMs < MISSING_BAR_RETRY_DELAY_MS &&
+    getLastFinishedDate(asset, state.checkedAtMs) === lastFinishedDate
+  );
+}
+
+/** Brings the stored bars of `symbol` up to date, or throws a PartnerError. */
+export async function ensureHistory(context, symbol, { signal } = {}) {
+  const asset = findAsset(context, symbol);
+  // Loops because a download that was already running may predate the end of a day.
+  while (!isUpToDate(context, asset)) {
+    await deduplicateCall(context, `bars:${symbol}`, () =>
+      downloadNewBars(context, symbol, signal),
+    );
+  }
+}
+
+/** Like ensureHistory, but accepts outdated bars while the partner is unavailable. */
+export async function ensureAnyHistory(context, symbol) {
+  try {
+    await ensureHistory(context, symbol);
+  } catch (error) {
+    const hasStoredBars = findFirstBarDate(context, symbol) !== null;
+    if (!(error instanceof PartnerError && hasStoredBars)) throw error;
+  }
+}
+
+/** The exact close, in today's unit, of the last stored bar on or before `date`, or null. */
+export function findClose(context, symbol, date) {
+  const bar = context.db.get(
+    `SELECT close, splitCount FROM daily_bars WHERE symbol = ? AND date <= ?
+     ORDER BY date DESC LIMIT 1`,
+    symbol,
+    date,
+  );
+  if (!bar) return null;
+  return scaleToCurrentUnit(bar.close, bar.splitCount, listAppliedSplits(context, symbol));
+}
+
+export { listIntradayPrices } from './intradayPrices.js';

@@ -1,0 +1,71 @@
+import { getNewYorkTimeMs, parseDate, toIsoTime } from '../../domain/time.js';
+import { findQuote } from '../market/quotes.js';
+import { getLastFinishedDate, getLatestSessionDate } from './barDates.js';
+import { listAppliedSplits, scaleToCurrentUnit } from './barStore.js';
+import { getCachedResult, getHistoryVersion } from './caches.js';
+import { ensureAnyHistory } from './dailyBars.js';
+import { listIntradayPrices } from './intradayPrices.js';
+import { sampleEvenly } from './sampleEvenly.js';
+
+export const CHART_RANGES = ['1D', '1W', '1M', '1Y', 'ALL'];
+const DAILY_RANGE_DURATIONS = { '1M': { months: 1 }, '1Y': { years: 1 }, ALL: { years: 200 } };
+const MAX_POINT_COUNT = 199;
+
+/** The quote with the `date` of its session, if that session has not finished, or else null. */
+export function findOpenSessionQuote(context, asset) {
+  const quote = findQuote(context, asset.symbol);
+  if (!quote) return null;
+  const date = getLatestSessionDate(asset, Date.parse(quote.asOf));
+  return date > getLastFinishedDate(asset, context.clock.now()) ? { ...quote, date } : null;
+}
+
+function readDailyChart(context, asset, range) {
+  const lastDate = getLastFinishedDate(asset, context.clock.now());
+  const firstDate = parseDate(lastDate).minus(DAILY_RANGE_DURATIONS[range]).toISODate();
+  const bars = context.db.all(
+    `SELECT date, close, splitCount, isSimulated FROM daily_bars
+     WHERE symbol = :symbol AND date BETWEEN :firstDate AND :lastDate ORDER BY date`,
+    { symbol: asset.symbol, firstDate, lastDate },
+  );
+  const splits = listAppliedSplits(context, asset.symbol);
+  return {
+    points: sampleEvenly(bars, MAX_POINT_COUNT).map((bar) => ({
+      at: bar.date,
+      price: scaleToCurrentUnit(bar.close, bar.splitCount, splits),
+    })),
+    isSimulated: bars.some((bar) => bar.isSimulated),
+  };
+}
+
+async function getDailyChart(context, asset, range) {
+  const cacheKey = `chart:${range}:${getHistoryVersion(context, asset)}`;
+  const chart = await getCachedResult(context, cacheKey, () =>
+    readDailyChart(context, asset, range),
+  );
+  const quote = findOpenSessionQuote(context, asset);
+  if (!quote) return chart;
+  return { ...chart, points: [...chart.points, { at: quote.date, price: quote.price }] };
+}
+
+async function getIntradayChart(context, asset, range) {
+  const { db, clock } = context;
+  const weekPrices = await listIntradayPrices(context, asset.symbol);
+  const dayStartAt = toIsoTime(getNewYorkTimeMs(getLatestSessionDate(asset, clock.now())));
+  const prices = range === '1D' ? weekPrices.filter(({ at }) => at >= dayStartAt) : weekPrices;
+
+  const quote = findOpenSessionQuote(context, asset);
+  const points = quote
+    ? [...prices.filter(({ at }) => at < quote.asOf), { at: quote.asOf, price: quote.price }]
+    : prices;
+  const state = db.get('SELECT simulatedFrom FROM history_states WHERE symbol = ?', asset.symbol);
+  return {
+    points: sampleEvenly(points, MAX_POINT_COUNT),
+    isSimulated: state.simulatedFrom !== null,
+  };
+}
+
+export async function getPriceChart(context, asset, range) {
+  await ensureAnyHistory(context, asset.symbol);
+  const getChart = range in DAILY_RANGE_DURATIONS ? getDailyChart : getIntradayChart;
+  return getChart(context, asset, range);
+}
