@@ -4,7 +4,7 @@ import { NEW_YORK_ZONE } from '../domain/time.js';
 
 const environmentSchema = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(3000),
-  DATA_DIR: z.string().default('.data'),
+  DATA_DIR: z.string().optional(),
   SANDBOX_MODE: z.enum(['live', 'manual'], 'must be live or manual').default('live'),
   SANDBOX_NOW: z
     .string()

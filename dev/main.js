@@ -1,24 +1,38 @@
 import pino from 'pino';
 import { readEnvironment } from './environment.js';
+import { seedSandbox } from './seed/seedSandbox.js';
+import { TEST_LOGINS } from './seed/testLogins.js';
 import { startStack } from './stack/startStack.js';
 
-function printAddresses({ baseUrl }) {
+function printWelcome({ baseUrl }) {
+  const loginLines = Object.values(TEST_LOGINS).map(
+    ({ label, email }) => `  ${email.padEnd(24)}${label}`,
+  );
   console.log(`
 Truepenny is running. Money and prices are simulated.
 
   App          ${baseUrl}
   Ops console  ${baseUrl}/ops
   Sandbox      ${baseUrl}/sandbox
+
+Test logins, each with the password ${TEST_LOGINS.investor.password}:
+
+${loginLines.join('\n')}
 `);
 }
 
 function startFromEnvironment() {
   const environment = readEnvironment(process.env);
+  const historyDirectory = environment.SANDBOX_HISTORY;
+  // Books made on simulated prices cannot continue on real ones, so each has its own default.
+  const defaultDataDirectory = historyDirectory ? '.data/real-history' : '.data';
   return startStack({
     port: environment.PORT,
-    dataDirectory: environment.DATA_DIR,
+    dataDirectory: environment.DATA_DIR ?? defaultDataDirectory,
     isManual: environment.SANDBOX_MODE === 'manual',
     startMs: environment.SANDBOX_NOW,
+    partnerOptions: { historyDirectory },
+    seed: seedSandbox,
     logger: pino({ level: 'warn' }),
   });
 }
@@ -28,7 +42,7 @@ const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SI
 
 try {
   const stack = await startFromEnvironment();
-  printAddresses(stack);
+  printWelcome(stack);
   await stopSignal;
   await stack.stop();
   process.exit(0);

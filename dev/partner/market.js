@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { scalePriceForSplit } from '../../domain/decimal.js';
 import { DAY_MS } from '../../domain/time.js';
 import { requireRecord } from './errors.js';
-import { createPriceModel } from './prices/priceModel.js';
 import { createPriceSeries } from './prices/priceSeries.js';
+import { addRecordedListings, findRecordedHistory } from './recorded/recordedHistory.js';
 
 const MAX_INTRADAY_AGE_MS = 8 * DAY_MS;
 
@@ -15,29 +14,35 @@ export function createMarket({ db, clock, signals, isManual, startMs }, listings
   let latestVersion = 0;
 
   const requireEntry = (symbol) => requireRecord(entries.get(symbol), `asset ${symbol}`);
-  const listPoints = (symbol) =>
-    db.all('SELECT * FROM price_points WHERE symbol = ? ORDER BY id', symbol);
 
-  function insertPoint(symbol, atMs, price) {
+  function insertPoint(symbol, atMs, price, splitCount) {
     return db.get(
-      'INSERT INTO price_points (symbol, atMs, price, isFrozen) VALUES (?, ?, ?, ?) RETURNING *',
-      symbol,
-      atMs,
-      price,
-      Number(isManual),
+      `INSERT INTO price_points (symbol, atMs, price, isFrozen, splitCount)
+       VALUES (:symbol, :atMs, :price, :isFrozen, :splitCount) RETURNING *`,
+      { symbol, atMs, price, isFrozen: Number(isManual), splitCount },
     );
+  }
+
+  /** Makes the asset go on from `price`, in the current mode and unit. */
+  function setPrice({ listing, series, splitCount }, price = series.getPriceAt(clock.now())) {
+    series.addPoint(insertPoint(listing.symbol, clock.now(), price, splitCount));
   }
 
   function loadEntry(listing) {
     const { symbol } = listing;
-    const points = listPoints(symbol);
-    if (points.length === 0) points.push(insertPoint(symbol, startMs, listing.startPrice));
-    const series = createPriceSeries(listing, createPriceModel(listing), points);
-    const hasModeChanged = Boolean(points.at(-1).isFrozen) !== isManual;
-    if (hasModeChanged)
-      series.addPoint(insertPoint(symbol, clock.now(), series.getPriceAt(clock.now())));
-    const splitCount = db.all('SELECT ratio FROM splits WHERE symbol = ?', symbol).length;
-    entries.set(symbol, { listing, series, splitCount });
+    const storedPoints = db.all('SELECT * FROM price_points WHERE symbol = ? ORDER BY id', symbol);
+    if (storedPoints.length === 0)
+      storedPoints.push(insertPoint(symbol, startMs, listing.startPrice, 0));
+    const splitRatios = db
+      .all('SELECT ratio FROM splits WHERE symbol = ? ORDER BY rowid', symbol)
+      .map(({ ratio }) => ratio);
+    const recordedHistory = findRecordedHistory(db, symbol);
+    const series = createPriceSeries(listing, { storedPoints, splitRatios, recordedHistory });
+    const entry = { listing, series, splitCount: splitRatios.length };
+    const hasModeChanged = Boolean(storedPoints.at(-1).isFrozen) !== isManual;
+    if (hasModeChanged) setPrice(entry);
+    entries.set(symbol, entry);
+    return entry;
   }
 
   function updateQuote(entry, nowMs) {
@@ -56,7 +61,7 @@ export function createMarket({ db, clock, signals, isManual, startMs }, listings
     for (const entry of entries.values()) updateQuote(entry, updatedAtMs);
   }
 
-  db.runInTransaction(() => listings.forEach(loadEntry));
+  db.runInTransaction(() => addRecordedListings(db, listings).forEach(loadEntry));
   updateQuotes();
 
   return {
@@ -67,7 +72,7 @@ export function createMarket({ db, clock, signals, isManual, startMs }, listings
 
     publishQuote(symbol, price) {
       const entry = requireEntry(symbol);
-      entry.series.addPoint(insertPoint(symbol, clock.now(), price));
+      setPrice(entry, price);
       updateQuote(entry, clock.now());
       return entry.quote;
     },
@@ -75,16 +80,11 @@ export function createMarket({ db, clock, signals, isManual, startMs }, listings
     /** Restates every past and present price in the new units. Returns the new quote. */
     splitPrices(symbol, ratio) {
       db.run('INSERT INTO splits (symbol, ratio) VALUES (?, ?)', symbol, ratio);
-      for (const { id, price } of listPoints(symbol)) {
-        db.run(
-          'UPDATE price_points SET price = ? WHERE id = ?',
-          scalePriceForSplit(price, ratio),
-          id,
-        );
-      }
-      loadEntry(requireEntry(symbol).listing);
-      updateQuote(entries.get(symbol), clock.now());
-      return entries.get(symbol).quote;
+      const entry = loadEntry(requireEntry(symbol).listing);
+      // A moving price must round to the tick in the new unit.
+      if (!isManual) setPrice(entry);
+      updateQuote(entry, clock.now());
+      return entry.quote;
     },
 
     listAssets() {
@@ -108,9 +108,8 @@ export function createMarket({ db, clock, signals, isManual, startMs }, listings
 
     listDailyBars(symbol, { from }) {
       const { listing, series, splitCount } = requireEntry(symbol);
-      const fromDate = from && from > listing.listedOn ? from : listing.listedOn;
-      const bars = series.listDailyBars(fromDate, clock.now());
-      return { splitCount, simulatedFrom: listing.listedOn, bars };
+      const bars = series.listDailyBars(from ?? listing.listedOn, clock.now());
+      return { splitCount, simulatedFrom: series.simulatedFrom, bars };
     },
 
     listIntradayPrices(symbol, { from }) {

@@ -2,16 +2,20 @@ import { z } from 'zod';
 import { MAXIMUM_AMOUNT_CENTS } from '../../domain/accounts.js';
 import { Decimal, PRICE_DECIMALS } from '../../domain/decimal.js';
 import * as fields from '../../domain/schemas.js';
+import { parseTypedAmount } from '../../domain/typedAmount.js';
 
-/** Controls are often typed into a terminal, so they take a JSON number as a decimal too. */
-function acceptNumber(decimalSchema) {
-  return z.preprocess(
-    (value) => (typeof value === 'number' ? Decimal(value).toString() : value),
-    decimalSchema,
-  );
+function normalizeDecimal(value) {
+  if (typeof value === 'number') return Decimal(value).toString();
+  if (typeof value !== 'string') return value;
+  return parseTypedAmount(value, { maxDecimals: PRICE_DECIMALS }).value ?? value;
 }
 
-const priceSchema = acceptNumber(fields.priceSchema);
+/** People type these into the panel or a terminal, so 1000.5 and "$1,000.50" are decimals too. */
+function acceptTyped(decimalSchema) {
+  return z.preprocess(normalizeDecimal, decimalSchema);
+}
+
+const priceSchema = acceptTyped(fields.priceSchema);
 const reasonSchema = z.string().min(1).max(500).optional();
 
 export const emptySchema = z.object({});
@@ -29,7 +33,7 @@ export const quoteSchema = z.object({ symbol: fields.symbolSchema, price: priceS
 export const fillSchema = z.object({
   orderId: fields.idSchema,
   price: priceSchema,
-  quantity: acceptNumber(fields.quantitySchema).optional(),
+  quantity: acceptTyped(fields.quantitySchema).optional(),
   executionId: fields.idSchema.optional(),
   deliveries: z.int().min(0).max(1000).optional(),
 });
@@ -40,7 +44,7 @@ export const transferEndSchema = z.object({ transferId: fields.idSchema, reason:
 
 export const splitSchema = z.object({
   symbol: fields.symbolSchema,
-  ratio: acceptNumber(fields.createPositiveDecimalSchema('Ratio', PRICE_DECIMALS)),
+  ratio: acceptTyped(fields.createPositiveDecimalSchema('Ratio', PRICE_DECIMALS)),
 });
 
 export const dividendSchema = z.object({

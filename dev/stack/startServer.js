@@ -5,6 +5,7 @@ import { openDatabase } from '../../server/db/database.js';
 import { createSocketHub } from '../../server/live/socketHub.js';
 import { createSocketPush } from '../../server/notices/socketPush.js';
 import { createPartnerClient } from '../../server/partner/client.js';
+import { createPanelRouter } from '../panel/panelRouter.js';
 import { startWithCleanup } from './cleanup.js';
 import { createControlRouter } from './controlRouter.js';
 import { closeHttpServer, listenOnLoopback } from './loopback.js';
@@ -39,7 +40,9 @@ export function startServer(standIns, options) {
     addCleanup(() => Promise.all([context.scheduler.stop(), partner.close()]));
 
     const sandbox = { ...standIns, context };
-    const devApp = express().disable('x-powered-by').use('/sandbox', createControlRouter(sandbox));
+    const devApp = express()
+      .disable('x-powered-by')
+      .use('/sandbox', createPanelRouter(sandbox), createControlRouter(sandbox));
     const httpServer = createHttpServer((request, response) => {
       if (!request.url.startsWith('/api/')) return devApp(request, response);
       faultSwitch.handleRequest(request, response, () => app(request, response));

@@ -83,9 +83,27 @@ CREATE TABLE IF NOT EXISTS price_points (
   symbol TEXT NOT NULL,
   atMs INTEGER NOT NULL,
   price TEXT NOT NULL,
-  isFrozen INTEGER NOT NULL
+  isFrozen INTEGER NOT NULL,
+  splitCount INTEGER NOT NULL
 ) STRICT;
 
 CREATE INDEX IF NOT EXISTS price_points_by_symbol ON price_points (symbol);
 
 CREATE TABLE IF NOT EXISTS splits (symbol TEXT NOT NULL, ratio TEXT NOT NULL) STRICT;
+
+CREATE TABLE IF NOT EXISTS recorded_assets (
+  symbol TEXT PRIMARY KEY,
+  name TEXT NOT NULL,
+  class TEXT NOT NULL,
+  sector TEXT NOT NULL,
+  firstDate TEXT NOT NULL,
+  lastClose TEXT NOT NULL,
+  directory TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE IF NOT EXISTS recorded_bars (
+  symbol TEXT NOT NULL,
+  firstDate TEXT NOT NULL,
+  barsJson TEXT NOT NULL,
+  PRIMARY KEY (symbol, firstDate)
+) STRICT;

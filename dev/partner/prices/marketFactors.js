@@ -1,7 +1,7 @@
 import { parseEpochDay } from './marketTime.js';
 import { createRandomWalk } from './noise.js';
 
-const LONGEST_NOISE_PERIOD_DAYS = 128;
+const LONGEST_NOISE_PERIOD_DAYS = 150;
 const BULL_VARIANCE_RATE = 1;
 const BEAR_VARIANCE_RATE = 3;
 

@@ -20,6 +20,7 @@ export function getUniform(seed, index) {
 /**
  * Returns a function of time in days that moves like a random walk with a variance of 1 a day,
  * at every scale from a second to `longestPeriodDays`. It sums octaves of value noise.
+ * A power of two would align the octaves with daily bars, and correlate their returns.
  */
 export function createRandomWalk(name, longestPeriodDays) {
   const octaves = [];

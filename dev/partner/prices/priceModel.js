@@ -8,7 +8,7 @@ import {
 } from './marketFactors.js';
 import { createRandomWalk } from './noise.js';
 
-const LONGEST_NOISE_PERIOD_DAYS = 1024;
+const LONGEST_NOISE_PERIOD_DAYS = 900;
 const FUND_VOLATILITY_RATIO = 0.35;
 
 // `beta` scales the market factor. `volatility` (daily) and `yearlyDrift` are the asset's own.

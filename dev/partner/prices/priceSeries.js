@@ -1,6 +1,8 @@
 // An asset's price at any time is a function of its model and its price points. A point is
-// { atMs, price, isFrozen }: from it the price follows the model, or stands still if it is frozen.
-// The first point is the sandbox's start, and the model leads up to it.
+// { atMs, price, isFrozen, splitCount }: from it the price follows the model, or stands still if it
+// is frozen. The first point is the sandbox's start. Recorded history, or else the model, leads
+// up to it.
+import { scalePriceForSplit } from '../../../domain/decimal.js';
 import { MINUTE_MS, SECOND_MS, toIsoTime } from '../../../domain/time.js';
 import {
   findLatestTradedDay,
@@ -12,12 +14,13 @@ import {
   parseEpochDay,
 } from './marketTime.js';
 import { createSeed, getUniform } from './noise.js';
+import { createPriceModel } from './priceModel.js';
 
 const INTRADAY_STEP_MS = 5 * MINUTE_MS;
 const MAX_DECIMAL_COUNT = 12;
 
 /** Rounds to the tick, but keeps four significant digits of a price under $1. */
-function formatModelPrice(price, tickSize) {
+export function formatModelPrice(price, tickSize) {
   const significantDecimalCount = price < 1 ? 3 - Math.floor(Math.log10(price)) : 0;
   const decimalCount = Math.max(tickSize.length - '0.'.length, significantDecimalCount);
   return Math.max(price, 10 ** -MAX_DECIMAL_COUNT).toFixed(
@@ -25,7 +28,8 @@ function formatModelPrice(price, tickSize) {
   );
 }
 
-export function createPriceSeries(asset, model, storedPoints) {
+export function createPriceSeries(asset, { storedPoints, splitRatios, recordedHistory }) {
+  const model = createPriceModel(asset);
   const seed = createSeed(asset.symbol);
   const points = [];
 
@@ -40,7 +44,17 @@ export function createPriceSeries(asset, model, storedPoints) {
   const findPointByTime = (timeMs) => points.findLast(({ atMs }) => atMs <= timeMs) ?? historyPoint;
   const findPointByDay = (day) => points.findLast((point) => point.day <= day) ?? historyPoint;
 
+  function convertToCurrentUnit(price, { splitCount }) {
+    return price && splitRatios.slice(splitCount).reduce(scalePriceForSplit, price);
+  }
+
   function getPrice(point, marketTime) {
+    return convertToCurrentUnit(getPriceInPointUnit(point, marketTime), point);
+  }
+
+  function getPriceInPointUnit(point, marketTime) {
+    if (recordedHistory && point === historyPoint)
+      return recordedHistory.getClose(formatEpochDay(marketTime.day));
     const logChange = point.isFrozen ? 0 : model.getLogLevel(marketTime) - point.logLevel;
     if (logChange === 0) return point.price;
     return formatModelPrice(Number(point.price) * Math.exp(logChange), asset.tickSize);
@@ -78,7 +92,28 @@ export function createPriceSeries(asset, model, storedPoints) {
     };
   }
 
+  /** A frozen price's day lasts until midnight, so that its close is its last published quote. */
+  function getLastFinishedDay(nowMs) {
+    const today = getEpochDay(nowMs);
+    const { day, fraction } = getMarketTime(asset, nowMs);
+    const hasClosed = day === today && fraction === 1 && !findPointByDay(today).isFrozen;
+    return hasClosed ? today : today - 1;
+  }
+
+  function listRecordedBars(fromDate) {
+    return recordedHistory.listBars(fromDate).map((bar) => ({
+      ...bar,
+      open: convertToCurrentUnit(bar.open, historyPoint),
+      high: convertToCurrentUnit(bar.high, historyPoint),
+      low: convertToCurrentUnit(bar.low, historyPoint),
+      close: convertToCurrentUnit(bar.close, historyPoint),
+    }));
+  }
+
+  const firstSimulatedDay = recordedHistory ? historyPoint.day : parseEpochDay(asset.listedOn);
+
   return {
+    simulatedFrom: formatEpochDay(firstSimulatedDay),
     addPoint,
     getPriceAt,
 
@@ -96,9 +131,13 @@ export function createPriceSeries(asset, model, storedPoints) {
     /** A day on which a price was published has a bar even if the market was closed. */
     listDailyBars(fromDate, nowMs) {
       const publishedPoints = points.slice(1);
-      const today = getEpochDay(nowMs);
-      const bars = [];
-      for (let day = parseEpochDay(fromDate); day < today; day += 1) {
+      const lastDay = getLastFinishedDay(nowMs);
+      const bars = recordedHistory ? listRecordedBars(fromDate) : [];
+      for (
+        let day = Math.max(parseEpochDay(fromDate), firstSimulatedDay);
+        day <= lastDay;
+        day += 1
+      ) {
         const prices = publishedPoints
           .filter((point) => point.day === day)
           .map(({ price }) => price);

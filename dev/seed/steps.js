@@ -1,0 +1,11 @@
+import { PORTFOLIO_STEPS } from './portfolio.js';
+
+/**
+ * A step is { when, run }. `when` comes from seedTimes.js: atStart, daysAgo(n) or atEachMonthStart.
+ * `run(sandbox, { investor, newcomer, staff })` is called with the clock at that time. Steps of
+ * the same time run in this order. The scheduler has not started, so jobs run only when asked to.
+ */
+export const SEED_STEPS = [
+  // One line for each feature.
+  ...PORTFOLIO_STEPS,
+];
