@@ -31,6 +31,12 @@ export function formatApproximatePrice(price, options) {
   return formatPrice(rounded, options);
 }
 
+/** Formats a signed move in `price`, to the places that formatApproximatePrice gives that price. */
+export function formatPriceChange(change, price) {
+  const decimalCount = Math.max(2, 3 - Decimal(price).e);
+  return formatPrice(Decimal(change).round(decimalCount, Decimal.roundHalfUp), { signed: true });
+}
+
 export function formatCents(cents, options) {
   return formatPrice(convertToDollars(cents), options);
 }

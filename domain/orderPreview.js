@@ -16,12 +16,14 @@ function getSizeField(request) {
   return request.quantity === null ? 'amountCents' : 'quantity';
 }
 
-function checkAsset({ request, asset }) {
+function checkAsset({ request, asset, sellableQuantity }) {
   if (!asset.tradable) {
     const message = `${formatAssetLabel(asset)} can't be traded right now.`;
     return { code: 'not_tradable', message, field: 'symbol' };
   }
-  if (asset.fractional) return null;
+  // A split can leave a fraction of a whole-share asset, and any position can be sold.
+  const isSellAll = request.side === 'sell' && request.quantity === sellableQuantity;
+  if (asset.fractional || isSellAll) return null;
   if (request.quantity !== null && Decimal(request.quantity).mod(1).eq(0)) return null;
   const message = `${formatAssetLabel(asset)} trades in whole shares only`;
   return { code: 'whole_shares_only', message, field: getSizeField(request) };
@@ -34,7 +36,8 @@ function checkLimitPrice({ request, asset }) {
   return { code: 'invalid_tick', message, field: 'limitPrice' };
 }
 
-function checkMarketConditions({ asset, quote, nowMs }) {
+/** Whether a market order could be placed now, whatever its size. */
+export function checkMarketConditions({ asset, quote, nowMs }) {
   if (!isAssetMarketOpen(asset, nowMs)) {
     const opensAt = toIsoTime(getCurrentOrNextSession(nowMs).opensAtMs);
     const message = `The market is closed. A limit order would start working ${formatRelativeTime(opensAt, nowMs)}.`;

@@ -72,3 +72,8 @@ export function getCashReceipt({ initialReservedCents, executedCents, reservedCe
     stillHeldCents: reservedCents,
   };
 }
+
+/** Asked to cancel, and not yet confirmed by the partner. It may still fill. */
+export function isOrderCancelling(order) {
+  return isOrderOpen(order) && order.cancelRequestedAt !== null;
+}

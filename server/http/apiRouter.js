@@ -1,13 +1,18 @@
 import express from 'express';
 import { createSessionGuard } from '../auth/sessionGuard.js';
+import { getNowIso } from '../clock.js';
 import { createErrorHandler } from './errorHandler.js';
 import { ApiError } from './errors.js';
 
 const MAX_BODY_SIZE = '16kb';
 
-function disableCaching(_request, response, next) {
-  response.setHeader('Cache-Control', 'no-store');
-  next();
+function createCommonHeaders(context) {
+  return (_request, response, next) => {
+    response.setHeader('Cache-Control', 'no-store');
+    // The app takes its time from here, whatever the device's clock says.
+    response.setHeader('X-Server-Time', getNowIso(context));
+    next();
+  };
 }
 
 function refuseUnknownRoute() {
@@ -18,7 +23,7 @@ function refuseUnknownRoute() {
 export function createApiRouter(context, routers) {
   return express
     .Router()
-    .use(disableCaching, express.json({ limit: MAX_BODY_SIZE }))
+    .use(createCommonHeaders(context), express.json({ limit: MAX_BODY_SIZE }))
     .get('/health', (_request, response) => response.status(204).end())
     .use(routers.public)
     .use('/ops', createSessionGuard(context, 'staff'), routers.staff, refuseUnknownRoute)
