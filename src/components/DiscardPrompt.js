@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { ConfirmDialog } from './ConfirmDialog.js';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+/** Asks before Back discards typed text. Leaving by popTo, replace or reset does not ask. */
+export function DiscardPrompt({ hasUnsavedInput, title = 'Discard your changes?' }) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) setBlockedAction(action);
+    else navigation.dispatch(action);
+  });
+
+  function discardInput() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmDialog
+      title={title}
+      message="What you entered won't be kept."
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      isDestructive
+      onCancel={() => setBlockedAction(null)}
+      onConfirm={discardInput}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { signOut } from '../store/sessionThunks.js';
+import { Button } from './Button.js';
+import { ConfirmDialog } from './ConfirmDialog.js';
+
+export function SignOutButton() {
+  const dispatch = useDispatch();
+  const [step, setStep] = useState('idle');
+
+  function confirmSignOut() {
+    setStep('signingOut');
+    dispatch(signOut());
+  }
+
+  return (
+    <>
+      <Button variant="destructive" label="Sign out" onPress={() => setStep('confirming')} />
+      {step !== 'idle' && (
+        <ConfirmDialog
+          title="Sign out?"
+          message="Any open orders, alerts and recurring deposits keep running."
+          confirmLabel="Sign out"
+          isDestructive
+          isLoading={step === 'signingOut'}
+          onConfirm={confirmSignOut}
+          onCancel={() => setStep('idle')}
+        />
+      )}
+    </>
+  );
+}

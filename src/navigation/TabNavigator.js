@@ -1,0 +1,64 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon.js';
+import { AccountScreen } from '../screens/account/AccountScreen.js';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
+import { DiscoverScreen } from '../screens/discover/DiscoverScreen.js';
+import { useTheme } from '../theme/theme.js';
+import { FONTS } from '../theme/typography.js';
+import { ROUTES } from './routes.js';
+
+const TAB_BAR_HEIGHT = 56;
+
+const TABS = [
+  { name: ROUTES.dashboard, icon: 'view-dashboard', component: DashboardScreen },
+  { name: ROUTES.discover, icon: 'compass', component: DiscoverScreen },
+  { name: ROUTES.account, icon: 'account', component: AccountScreen },
+];
+
+const Tabs = createBottomTabNavigator();
+
+function getTabOptions({ name, icon }) {
+  return {
+    tabBarAccessibilityLabel: name,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        size={24}
+        color={focused ? 'text' : 'secondary'}
+      />
+    ),
+  };
+}
+
+export function TabNavigator() {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const screenOptions = {
+    headerShown: false,
+    freezeOnBlur: true,
+    tabBarHideOnKeyboard: true,
+    tabBarLabelPosition: 'below-icon',
+    tabBarActiveTintColor: colors.text,
+    tabBarInactiveTintColor: colors.secondary,
+    tabBarLabelStyle: {
+      fontFamily: FONTS.medium,
+      fontWeight: 'normal',
+      fontSize: 10,
+      lineHeight: 14,
+    },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
+  };
+  return (
+    <Tabs.Navigator backBehavior="history" screenOptions={screenOptions}>
+      {TABS.map((tab) => (
+        <Tabs.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={getTabOptions(tab)}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

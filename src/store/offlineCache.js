@@ -1,0 +1,39 @@
+import { api } from './api/api.js';
+import { quotesReceived, selectQuotesBySymbol } from './quotesSlice.js';
+
+const CACHE_KEY = 'offline-cache.v1';
+
+// The queries that the app can show after a cold start without a server.
+const CACHED_ENDPOINTS = [
+  'getAccounts',
+  'getHoldings',
+  'getAssets',
+  'getOpenOrders',
+  'getWatchlist',
+];
+
+export function saveOfflineCache({ cacheStorage }, state) {
+  const queries = Object.values(state.api.queries)
+    .filter(({ endpointName, data }) => CACHED_ENDPOINTS.includes(endpointName) && data)
+    .map(({ endpointName, originalArgs, data }) => ({
+      endpointName,
+      arg: originalArgs,
+      value: data,
+    }));
+  const quotes = Object.values(selectQuotesBySymbol(state));
+  const cache = { userId: state.session.user.id, queries, quotes };
+  return cacheStorage.setItem(CACHE_KEY, JSON.stringify(cache));
+}
+
+export function clearOfflineCache({ cacheStorage }) {
+  return cacheStorage.removeItem(CACHE_KEY);
+}
+
+export function restoreOfflineCache(userId) {
+  return async (dispatch, _getState, { services }) => {
+    const cache = JSON.parse(await services.cacheStorage.getItem(CACHE_KEY));
+    if (cache?.userId !== userId) return;
+    dispatch(api.util.upsertQueryEntries(cache.queries));
+    dispatch(quotesReceived(cache.quotes));
+  };
+}
