@@ -1,0 +1,95 @@
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { YEARLY_INTEREST_PCT } from '../../../domain/rates.js';
+import { Button } from '../../components/Button.js';
+import { ChipGroup } from '../../components/ChipGroup.js';
+import { FdicCard } from '../../components/FdicDisclosure.js';
+import { Column, Row } from '../../components/Layout.js';
+import { PendingMoneyNotices } from '../../components/PendingMoneyNotices.js';
+import { SegmentedBar } from '../../components/ProgressBar.js';
+import { QueryView } from '../../components/QueryView.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { useAccounts } from '../../hooks/useAccounts.js';
+import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { ROUTES } from '../../navigation/routes.js';
+import { useGetCashBreakdownQuery } from '../../store/api/accountsApi.js';
+import { CashLines } from './CashLines.js';
+
+function CashHeadline({ account }) {
+  const { formatBalance } = useBalanceFormat();
+  return (
+    <Column gap={12}>
+      <Column>
+        <Text color="secondary">Available to invest</Text>
+        <Text variant="display">{formatBalance(account.cashAvailableCents)}</Text>
+        <Text color="secondary">
+          All your cash earns {YEARLY_INTEREST_PCT}% a year, even while held
+        </Text>
+      </Column>
+      <SegmentedBar
+        aria-hidden
+        segments={[
+          { color: 'gainGraphic', size: account.cashAvailableCents },
+          { color: 'accentGraphic', size: account.cashReservedCents },
+          { color: 'neutralGraphic', size: account.pendingWithdrawalCents },
+        ]}
+      />
+    </Column>
+  );
+}
+
+export function CashScreen({ navigation }) {
+  const isOnline = useIsOnline();
+  const {
+    query: accountsQuery,
+    selectedAccount,
+    accountOptions,
+    selectAccount,
+    getAccountLabel,
+  } = useAccounts();
+  const accountId = selectedAccount?.id;
+  // Settlement changes with the date and sends no event, so each visit reads afresh.
+  const cashQuery = useGetCashBreakdownQuery(accountId ?? skipToken, {
+    refetchOnMountOrArgChange: true,
+  });
+  const openTransfer = (direction) =>
+    navigation.navigate(ROUTES.newTransfer, { direction, accountId });
+
+  const footer = (
+    <Row gap={10}>
+      <Button
+        fill
+        variant="secondary"
+        label="Withdraw"
+        disabled={!isOnline}
+        onPress={() => openTransfer('withdrawal')}
+      />
+      <Button fill label="Add cash" disabled={!isOnline} onPress={() => openTransfer('deposit')} />
+    </Row>
+  );
+
+  return (
+    <Screen title="Cash" subtitle={getAccountLabel(accountId)} isRefreshable footer={footer}>
+      {accountOptions.length > 1 && (
+        <ChipGroup
+          label="Account"
+          layout="scroll"
+          options={accountOptions}
+          value={accountId}
+          onChange={selectAccount}
+        />
+      )}
+      <QueryView query={accountId ? cashQuery : accountsQuery}>
+        {(breakdown) => (
+          <>
+            <CashHeadline account={breakdown.account} />
+            <PendingMoneyNotices account={breakdown.account} />
+            <CashLines breakdown={breakdown} />
+          </>
+        )}
+      </QueryView>
+      <FdicCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { formatCents } from '../../../domain/formatNumber.js';
+import { describeOrder } from '../../../domain/orderText.js';
+import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { useCancelOrderMutation } from '../../store/api/ordersApi.js';
+
+function getDialogText(order, isEdit) {
+  if (isEdit) {
+    return {
+      title: 'Edit this order?',
+      message: "We'll cancel it first, then open a new ticket with whatever hasn't filled.",
+      confirmLabel: 'Cancel and edit',
+    };
+  }
+  const release =
+    order.side === 'buy'
+      ? `the ${formatCents(order.reservedCents)} it holds`
+      : 'what it has not sold';
+  return {
+    title: 'Cancel this order?',
+    message: `${describeOrder(order)}. We release ${release} once our broker confirms. Until then it can still fill.`,
+    confirmLabel: 'Cancel order',
+  };
+}
+
+export function CancelOrderDialog({ order, isEdit, onRequested, onClose }) {
+  const [cancelOrder, { isLoading, error }] = useCancelOrderMutation();
+
+  async function requestCancel() {
+    const { data } = await cancelOrder(order.id);
+    if (!data) return;
+    onClose();
+    onRequested?.();
+  }
+
+  return (
+    <ConfirmDialog
+      {...getDialogText(order, isEdit)}
+      cancelLabel="Keep order"
+      isDestructive={!isEdit}
+      isLoading={isLoading}
+      error={error}
+      onConfirm={requestCancel}
+      onCancel={onClose}
+    />
+  );
+}

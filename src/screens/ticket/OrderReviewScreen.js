@@ -1,0 +1,116 @@
+import { CommonActions } from '@react-navigation/native';
+import { previewOrder } from '../../../domain/orderPreview.js';
+import { describeOrder } from '../../../domain/orderText.js';
+import { AssetAvatar } from '../../components/AssetIdentity.js';
+import { Banner } from '../../components/Banner.js';
+import { Button } from '../../components/Button.js';
+import { NotInsuredNotice } from '../../components/FdicDisclosure.js';
+import { Column, Row } from '../../components/Layout.js';
+import { Screen } from '../../components/Screen.js';
+import { Text } from '../../components/Text.js';
+import { isRefusal, useIdempotentSubmit } from '../../hooks/useIdempotentSubmit.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { ROUTES } from '../../navigation/routes.js';
+import { usePlaceOrderMutation } from '../../store/api/ordersApi.js';
+import { OrderEstimate } from './OrderEstimate.js';
+import { MarketableLimitWarning, ReviewDetails } from './ReviewDetails.js';
+import { TicketDataLoader } from './TicketDataLoader.js';
+import { useAddCashAction } from './TicketRefusals.js';
+import { useTicketMarket } from './useTicketMarket.js';
+
+// Back from the order's status must not return to a ticket that could place it again.
+function replaceTicketWithOrder(navigation, orderId) {
+  navigation.dispatch((state) => {
+    const routes = [
+      ...state.routes.filter(({ name }) => name !== ROUTES.ticket && name !== ROUTES.orderReview),
+      { name: ROUTES.order, params: { orderId } },
+    ];
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+  });
+}
+
+function RefusalBanner({ navigation, refusal, accountId }) {
+  const addCashAction = useAddCashAction(refusal, accountId);
+  const actions = [
+    { label: 'Change order', onPress: () => navigation.goBack() },
+    addCashAction,
+  ].filter(Boolean);
+  return (
+    <Banner
+      tone="error"
+      title="We can't place this order"
+      message={refusal.message}
+      actions={actions}
+    />
+  );
+}
+
+function OrderReview({ navigation, asset, request }) {
+  const isOnline = useIsOnline();
+  const market = useTicketMarket(asset, request.accountId);
+  const [placeOrder] = usePlaceOrderMutation();
+  const { submit, isSubmitting, error, isUnanswered } = useIdempotentSubmit(
+    'order',
+    request,
+    placeOrder,
+  );
+
+  const preview = previewOrder({ ...market, request });
+  // Once sent, the order may already hold its cash, and the preview would count it twice.
+  const mayBePlaced = isSubmitting || isUnanswered;
+  const previewRefusal = mayBePlaced ? null : preview.refusal;
+  const refusal = isRefusal(error) ? error : previewRefusal;
+  const needsRetry = !isSubmitting && !refusal && (isUnanswered || error !== null);
+
+  async function confirmOrder() {
+    const order = await submit();
+    if (order) replaceTicketWithOrder(navigation, order.id);
+  }
+
+  const footer = (
+    <Button
+      variant={request.side}
+      label={needsRetry ? 'Try again' : `Confirm ${request.side}`}
+      isLoading={isSubmitting}
+      disabled={!isOnline || Boolean(previewRefusal)}
+      onPress={confirmOrder}
+    />
+  );
+
+  return (
+    <Screen title="Review order" footer={footer}>
+      <Row gap={10}>
+        <AssetAvatar symbol={asset.symbol} />
+        <Column fill>
+          <Text variant="title">{describeOrder({ ...request, asset })}</Text>
+          <Text variant="caption" color="secondary">
+            {asset.name}
+          </Text>
+        </Column>
+      </Row>
+      {refusal && (
+        <RefusalBanner navigation={navigation} refusal={refusal} accountId={request.accountId} />
+      )}
+      {needsRetry && (
+        <Banner
+          tone="warning"
+          title="We couldn't confirm this order"
+          message={`${error?.message ?? ''} Trying again is safe: it can't be placed twice.`.trim()}
+        />
+      )}
+      <MarketableLimitWarning request={request} terms={preview.terms} quote={market.quote} />
+      <ReviewDetails request={request} terms={preview.terms} market={market} />
+      {!mayBePlaced && <OrderEstimate side={request.side} terms={preview.terms} market={market} />}
+      <NotInsuredNotice asset={asset} />
+    </Screen>
+  );
+}
+
+export function OrderReviewScreen({ navigation, route }) {
+  const { request } = route.params;
+  return (
+    <TicketDataLoader symbol={request.symbol} title="Review order">
+      {(asset) => <OrderReview navigation={navigation} asset={asset} request={request} />}
+    </TicketDataLoader>
+  );
+}
