@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './test/browser/support/chromium.js';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  globalSetup: './test/browser/support/buildApp.js',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getLaunchOptions(),
+  },
+});
