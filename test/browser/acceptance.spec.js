@@ -1,0 +1,47 @@
+// The twelve acceptance checks of the product specification, against the real server.
+import { expect, test } from './support/fixtures.js';
+import { openTicket, openWithCash, placeLimitBuy } from './support/trading.js';
+
+test('4. Limit order reserve: a limit buy holds its cost until it is cancelled', async ({
+  stack,
+  app,
+}) => {
+  const investor = await openWithCash(stack, app);
+  await placeLimitBuy(app, investor);
+  await expect(app.getRow('Cash available now', '$40.00')).toBeVisible();
+
+  await app.tapButton('Cancel order');
+  await app
+    .getControl('dialog', 'Cancel this order?')
+    .getByRole('button', { name: 'Cancel order' })
+    .click();
+  await expect(app.getRow('Cash available now', '$100.00')).toBeVisible();
+});
+
+test('5. Partial fill: the better price comes back and the rest stays held', async ({
+  stack,
+  app,
+}) => {
+  const investor = await openWithCash(stack, app);
+  const order = await placeLimitBuy(app, investor);
+  await stack.sandbox.post(`/orders/${order.id}/fill`, { quantity: '1', price: '29' });
+
+  await expect(app.getRow('Cash available now', '$41.00')).toBeVisible();
+  await expect(app.getRow('Still held', '$30.00')).toBeVisible();
+});
+
+test('6. Oversell blocked: the ticket refuses to sell more than is held', async ({
+  stack,
+  app,
+}) => {
+  const { api, accountId } = await openWithCash(stack, app);
+  const purchase = { accountId, symbol: 'INTC', side: 'buy', type: 'market', quantity: '0.5' };
+  const order = await api.post('/orders', purchase);
+  await stack.sandbox.post(`/orders/${order.id}/fill`, { price: '30' });
+
+  await openTicket(app, 'Sell');
+  await expect(app.getRow('Available to sell', '0.5 shares')).toBeVisible();
+  await app.fillField('Amount in shares', '1');
+  await expect(app.getText('Exceeds holdings')).toBeVisible();
+  await expect(app.getButton('Review order')).toBeDisabled();
+});
