@@ -24,7 +24,7 @@ export function createBarSeries(bars, splits = []) {
   };
 }
 
-/** The newest `maxBarCount` stored bars up to `lastDate`, followed by `unfinishedBar` if given. */
+/** The newest `maxBarCount` stored bars up to `lastDate`, then `unfinishedBar` if it is newer. */
 export function readBarSeries(
   context,
   { symbol, lastDate, maxBarCount = NO_LIMIT, unfinishedBar },
@@ -35,6 +35,6 @@ export function readBarSeries(
     { symbol, lastDate, maxBarCount },
   );
   bars.reverse();
-  if (unfinishedBar) bars.push(unfinishedBar);
+  if (unfinishedBar?.date > bars.at(-1)?.date) bars.push(unfinishedBar);
   return createBarSeries(bars, listAppliedSplits(context, symbol));
 }

@@ -28,7 +28,7 @@ export function deduplicateCall(context, key, run) {
 
 /** Changes whenever the asset's finished bars do: on a download, an import, a split or a new day. */
 export function getHistoryVersion(context, asset) {
-  const lastFinishedDate = getLastFinishedDate(asset, context.clock.now());
+  const lastFinishedDate = getLastFinishedDate(context);
   const revision = getHistoryRevision(context, asset.symbol);
   return `${asset.symbol}:${revision}:${asset.splitCount}:${lastFinishedDate}`;
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../domain/time.js';
 import { findAsset } from '../market/assets.js';
 import { PartnerError } from '../partner/errors.js';
-import { getLastFinishedDate } from './barDates.js';
+import { getLatestSessionDate, getStartOfTodayMs } from './barDates.js';
 import { findFirstBarDate, listAppliedSplits, scaleToCurrentUnit } from './barStore.js';
 import { deduplicateCall } from './caches.js';
 import { downloadNewBars, findDownloadState } from './downloadBars.js';
@@ -10,15 +10,11 @@ const MISSING_BAR_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 function isUpToDate(context, asset) {
   const state = findDownloadState(context, asset.symbol);
-  if (!state) return false;
-  const nowMs = context.clock.now();
-  const lastFinishedDate = getLastFinishedDate(asset, nowMs);
-  if (state.lastDownloadedDate >= lastFinishedDate) return true;
+  const startOfTodayMs = getStartOfTodayMs(context);
+  if (!state || state.checkedAtMs < startOfTodayMs) return false;
+  if (state.lastDownloadedDate >= getLatestSessionDate(asset, startOfTodayMs - 1)) return true;
   // The partner may publish a bar late, or never for a halted asset.
-  return (
-    nowMs - state.checkedAtMs < MISSING_BAR_RETRY_DELAY_MS &&
-    getLastFinishedDate(asset, state.checkedAtMs) === lastFinishedDate
-  );
+  return context.clock.now() - state.checkedAtMs < MISSING_BAR_RETRY_DELAY_MS;
 }
 
 /** Brings the stored bars of `symbol` up to date, or throws a PartnerError. */

@@ -10,7 +10,7 @@ import { resolveArgumentPath, runCommand } from './runCommand.js';
 const USAGE = 'Usage: npm run history:import -- --symbol SYMBOL FILE';
 
 function getDatabasePath({ DATABASE_PATH, DATA_DIR }) {
-  const databasePath = DATABASE_PATH || path.join(DATA_DIR || '.data', 'server.db');
+  const databasePath = DATABASE_PATH || path.join(DATA_DIR || '.data', 'truepenny.db');
   if (existsSync(databasePath)) return databasePath;
   throw new Error(
     `Database ${databasePath} does not exist. Set DATABASE_PATH, or start the server once first.`,

@@ -26,7 +26,7 @@ function readAverageVolume(context, symbol, lastDate) {
 
 function readYearStats(context, asset) {
   const { symbol } = asset;
-  const lastDate = getLastFinishedDate(asset, context.clock.now());
+  const lastDate = getLastFinishedDate(context);
   const yearAgoDate = parseDate(lastDate).minus({ years: 1 }).toISODate();
   const bars = context.db.all(
     `SELECT coalesce(high, close) AS high, coalesce(low, close) AS low, splitCount FROM daily_bars

@@ -1,4 +1,4 @@
-import { getNewYorkTimeMs, parseDate, toIsoTime } from '../../domain/time.js';
+import { getNewYorkDate, getNewYorkTimeMs, parseDate, toIsoTime } from '../../domain/time.js';
 import { findQuote } from '../market/quotes.js';
 import { getLastFinishedDate, getLatestSessionDate } from './barDates.js';
 import { listAppliedSplits, scaleToCurrentUnit } from './barStore.js';
@@ -11,16 +11,14 @@ export const CHART_RANGES = ['1D', '1W', '1M', '1Y', 'ALL'];
 const DAILY_RANGE_DURATIONS = { '1M': { months: 1 }, '1Y': { years: 1 }, ALL: { years: 200 } };
 const MAX_POINT_COUNT = 199;
 
-/** The quote with the `date` of its session, if that session has not finished, or else null. */
-export function findOpenSessionQuote(context, asset) {
-  const quote = findQuote(context, asset.symbol);
-  if (!quote) return null;
-  const date = getLatestSessionDate(asset, Date.parse(quote.asOf));
-  return date > getLastFinishedDate(asset, context.clock.now()) ? { ...quote, date } : null;
+/** Ends `prices` with the quote, unless they already reach past it. */
+function appendQuote(prices, quote) {
+  if (!quote || prices.at(-1)?.at > quote.asOf) return prices;
+  return [...prices.filter(({ at }) => at < quote.asOf), { at: quote.asOf, price: quote.price }];
 }
 
 function readDailyChart(context, asset, range) {
-  const lastDate = getLastFinishedDate(asset, context.clock.now());
+  const lastDate = getLastFinishedDate(context);
   const firstDate = parseDate(lastDate).minus(DAILY_RANGE_DURATIONS[range]).toISODate();
   const bars = context.db.all(
     `SELECT date, close, splitCount, isSimulated FROM daily_bars
@@ -42,21 +40,18 @@ async function getDailyChart(context, asset, range) {
   const chart = await getCachedResult(context, cacheKey, () =>
     readDailyChart(context, asset, range),
   );
-  const quote = findOpenSessionQuote(context, asset);
-  if (!quote) return chart;
-  return { ...chart, points: [...chart.points, { at: quote.date, price: quote.price }] };
+  const quote = findQuote(context, asset.symbol);
+  const quoteDate = quote && getNewYorkDate(Date.parse(quote.asOf));
+  if (!quote || quoteDate <= getLastFinishedDate(context)) return chart;
+  return { ...chart, points: [...chart.points, { at: quoteDate, price: quote.price }] };
 }
 
 async function getIntradayChart(context, asset, range) {
   const { db, clock } = context;
-  const weekPrices = await listIntradayPrices(context, asset.symbol);
+  const prices = await listIntradayPrices(context, asset.symbol);
+  const weekPoints = appendQuote(prices, findQuote(context, asset.symbol));
   const dayStartAt = toIsoTime(getNewYorkTimeMs(getLatestSessionDate(asset, clock.now())));
-  const prices = range === '1D' ? weekPrices.filter(({ at }) => at >= dayStartAt) : weekPrices;
-
-  const quote = findOpenSessionQuote(context, asset);
-  const points = quote
-    ? [...prices.filter(({ at }) => at < quote.asOf), { at: quote.asOf, price: quote.price }]
-    : prices;
+  const points = range === '1D' ? weekPoints.filter(({ at }) => at >= dayStartAt) : weekPoints;
   const state = db.get('SELECT simulatedFrom FROM history_states WHERE symbol = ?', asset.symbol);
   return {
     points: sampleEvenly(points, MAX_POINT_COUNT),
