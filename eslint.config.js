@@ -93,6 +93,11 @@ export default [
     rules: forbidImportsFrom(['src', 'device', 'ops']),
   },
   {
+    // From a feature's directory, ../ops/ is server/ops/ and ../../ops/ is the console.
+    files: ['server/*/*.js'],
+    rules: forbidImportsFrom(['src', 'device'], [{ regex: '^\\.\\./\\.\\./ops/' }]),
+  },
+  {
     files: ['dev/**', 'test/**', 'bench/**', '*.config.js', '**/*.cjs'],
     languageOptions: { globals: { ...globals.node, ...globals.browser } },
   },
