@@ -4,6 +4,7 @@ import { registerAuth } from './auth/index.js';
 import { registerCorporateActions } from './corporateActions/index.js';
 import { registerHistory } from './history/index.js';
 import { registerHoldings } from './holdings/index.js';
+import { registerLessons } from './lessons/index.js';
 import { registerMarket } from './market/index.js';
 import { registerOrders } from './orders/index.js';
 import { registerPartnerLink } from './partner/index.js';
@@ -19,6 +20,7 @@ export const FEATURES = [
   registerHoldings,
   registerCorporateActions,
   registerTransfers,
+  registerLessons,
   registerActivity,
   registerHistory,
 ];
