@@ -1,21 +1,11 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { getDatabasePath, resolveArgumentPath, runCommand } from '../commandLine.js';
 import { openDatabase } from '../db/database.js';
 import { findAsset } from '../market/assets.js';
 import { importBars } from './importBars.js';
 import { readPriceFile } from './readPriceFile.js';
-import { resolveArgumentPath, runCommand } from './runCommand.js';
 
 const USAGE = 'Usage: npm run history:import -- --symbol SYMBOL FILE';
-
-function getDatabasePath({ DATABASE_PATH, DATA_DIR }) {
-  const databasePath = DATABASE_PATH || path.join(DATA_DIR || '.data', 'truepenny.db');
-  if (existsSync(databasePath)) return databasePath;
-  throw new Error(
-    `Database ${databasePath} does not exist. Set DATABASE_PATH, or start the server once first.`,
-  );
-}
 
 await runCommand(async () => {
   const { values, positionals } = parseArgs({
@@ -26,7 +16,7 @@ await runCommand(async () => {
   const symbol = values.symbol.trim().toUpperCase();
   const bars = readPriceFile(resolveArgumentPath(positionals[0]));
 
-  const db = openDatabase(getDatabasePath(process.env));
+  const db = openDatabase(getDatabasePath());
   try {
     const asset = findAsset({ db }, symbol);
     if (!asset)
