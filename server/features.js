@@ -1,13 +1,16 @@
 import { registerAccounts } from './accounts/index.js';
 import { registerActivity } from './activity/index.js';
 import { registerAuth } from './auth/index.js';
+import { registerBankLinks } from './bankLinks/index.js';
 import { registerCorporateActions } from './corporateActions/index.js';
 import { registerHistory } from './history/index.js';
 import { registerHoldings } from './holdings/index.js';
 import { registerLessons } from './lessons/index.js';
+import { registerKyc } from './kyc/index.js';
 import { registerMarket } from './market/index.js';
 import { registerOrders } from './orders/index.js';
 import { registerPartnerLink } from './partner/index.js';
+import { registerSchedules } from './schedules/index.js';
 import { registerTransfers } from './transfers/index.js';
 
 /** Each takes (context, routers), and adds its routes, jobs and event handlers. */
@@ -19,7 +22,10 @@ export const FEATURES = [
   registerPartnerLink,
   registerHoldings,
   registerCorporateActions,
+  registerKyc,
+  registerBankLinks,
   registerTransfers,
+  registerSchedules,
   registerLessons,
   registerActivity,
   registerHistory,

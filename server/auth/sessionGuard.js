@@ -17,10 +17,13 @@ export function createSessionGuard({ sessions }, requiredRole) {
   };
 }
 
+export function throwIfNotApproved({ kycState }) {
+  if (kycState === 'approved') return;
+  const message = 'We need to verify your identity before you can do this.';
+  throw new ApiError(403, { code: 'kyc_required', message });
+}
+
 export function requireApprovedIdentity(request, _response, next) {
-  if (request.session.kycState !== 'approved') {
-    const message = 'We need to verify your identity before you can do this.';
-    throw new ApiError(403, { code: 'kyc_required', message });
-  }
+  throwIfNotApproved(request.session);
   next();
 }

@@ -3,29 +3,15 @@ import { checkTaxYear } from '../../domain/ira.js';
 import { getNewYorkYear } from '../../domain/time.js';
 import { checkDeposit, checkWithdrawal } from '../../domain/transfers.js';
 import { requireUserAccount, serializeAccount } from '../accounts/accounts.js';
+import { throwIfNotApproved } from '../auth/sessionGuard.js';
+import { findUser } from '../auth/users.js';
+import { requireVerifiedBankLink } from '../bankLinks/bankLinkQueries.js';
 import { changeCash } from '../cash/cash.js';
 import { getNowIso } from '../clock.js';
 import { createId } from '../db/ids.js';
-import { ApiError, requireFound, throwIfRefused } from '../http/errors.js';
+import { throwIfRefused } from '../http/errors.js';
 import { enqueueCommand } from '../partner/outbox.js';
 import { getIraContributions, publishTransfer } from './transferQueries.js';
-
-/** The named bank link, or the user's newest verified one when `bankLinkId` is null. */
-export function requireVerifiedBankLink({ db }, userId, bankLinkId) {
-  const bankLinks = db.all(
-    'SELECT * FROM bank_links WHERE userId = ? AND removedAt IS NULL ORDER BY id DESC',
-    userId,
-  );
-  const bankLink = bankLinkId
-    ? requireFound(
-        bankLinks.find(({ id }) => id === bankLinkId),
-        'bank account',
-      )
-    : bankLinks.find(({ status }) => status === 'verified');
-  if (bankLink?.status === 'verified') return bankLink;
-  const message = 'Link a bank account and wait for it to be verified first.';
-  throw new ApiError(422, { code: 'bank_not_verified', message, field: 'bankLinkId' });
-}
 
 /** Throws if the transfer is not allowed. Returns its tax year, which only an IRA deposit has. */
 function validateTransfer(context, account, { direction, amountCents, taxYear: requestedYear }) {
@@ -55,6 +41,8 @@ export function getPendingChange(direction, deltaCents) {
 /** Inside a write: checks the transfer, marks its amount pending, and queues it for the partner. */
 export function createTransfer(context, userId, request) {
   const { accountId, direction, amountCents, scheduleId = null } = request;
+  // A scheduled debit passes no route guard, and the partner can revoke an approval.
+  throwIfNotApproved(findUser(context, userId));
   const account = serializeAccount(context, requireUserAccount(context, userId, accountId));
   const bankLinkId = requireVerifiedBankLink(context, userId, request.bankLinkId).id;
   const taxYear = validateTransfer(context, account, request);

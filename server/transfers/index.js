@@ -1,7 +1,12 @@
 import { listOpenTaxYears } from '../../domain/ira.js';
 import { transferRequestSchema } from '../../domain/transfers.js';
 import { requireApprovedIdentity } from '../auth/sessionGuard.js';
-import { createRecordOnce, readIdempotencyKey } from '../http/idempotency.js';
+import { requireFound } from '../http/errors.js';
+import {
+  createRecordOnce,
+  findIdempotencyRecord,
+  readIdempotencyKey,
+} from '../http/idempotency.js';
 import { createPage, pageQuerySchema } from '../http/paging.js';
 import { parseInput } from '../http/validation.js';
 import { createTransfer } from './createTransfer.js';
@@ -36,6 +41,13 @@ export function registerTransfers(context, { investor: router }) {
     response.json(
       createPage(transfers, paging, (transfer) => serializeTransfer(context, transfer)),
     );
+  });
+
+  // Tells an app that lost the reply whether its transfer was made, without making it.
+  router.get('/transfer-submissions/:key', ({ session, params }, response) => {
+    const record = findIdempotencyRecord(context, session.userId, params.key);
+    const transfer = requireFound(record && findTransfer(context, record.recordId), 'transfer');
+    response.json(serializeTransfer(context, transfer));
   });
 
   router.get('/ira-contributions', requireApprovedIdentity, ({ session }, response) => {

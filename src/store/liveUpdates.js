@@ -38,6 +38,9 @@ export function subscribeToLiveUpdates(liveConnection, { dispatch }) {
       dispatch(api.util.invalidateTags(['Orders']));
     },
     transfer: () => dispatch(api.util.invalidateTags(['Transfers'])),
+    schedule: () => dispatch(api.util.invalidateTags(['Transfers'])),
+    bankLink: () => dispatch(api.util.invalidateTags(['Transfers'])),
+    kyc: () => dispatch(api.util.invalidateTags(['Profile'])),
     split: () => dispatch(refetchAllQueries()),
   };
 
