@@ -12,6 +12,7 @@ import { createScheduler } from './jobs/scheduler.js';
  * their changes commit or roll back with it.
  */
 export function createServer({ db, partner, mailer, push, sockets, clock, logger, settings }) {
+  db.onAfterCommitError((error) => logger.error({ err: error }, 'afterCommit callback failed'));
   const scheduler = createScheduler({ logger });
   const sessions = createSessionStore({ db, clock, sockets });
   const context = {

@@ -7,6 +7,7 @@ export function createGroupCommit(connection) {
   const runInTransaction = connection.transaction((work) => work());
   let queuedWrites = [];
   let commitCallbacks = [];
+  let reportCallbackError = (error) => process.emitWarning(error);
 
   /** Inside a write, runs `work` so that its changes are undone if it throws. */
   function runInSavepoint(work) {
@@ -30,6 +31,15 @@ export function createGroupCommit(connection) {
     }
   }
 
+  // The writes are already durable, so a failed callback must not stop the others or the process.
+  function runCallback(callback) {
+    try {
+      callback();
+    } catch (error) {
+      reportCallbackError(error);
+    }
+  }
+
   function commitQueuedWrites() {
     const writes = queuedWrites;
     queuedWrites = [];
@@ -41,7 +51,7 @@ export function createGroupCommit(connection) {
       for (const { reject } of writes) reject(error);
       return;
     }
-    for (const callback of [...settleCallbacks, ...commitCallbacks]) callback();
+    for (const callback of [...settleCallbacks, ...commitCallbacks]) runCallback(callback);
   }
 
   /** Runs the synchronous function `work` atomically. Resolves to its result once durable. */
@@ -57,5 +67,9 @@ export function createGroupCommit(connection) {
     commitCallbacks.push(callback);
   }
 
-  return { write, runInSavepoint, afterCommit };
+  function onAfterCommitError(listener) {
+    reportCallbackError = listener;
+  }
+
+  return { write, runInSavepoint, afterCommit, onAfterCommitError };
 }
