@@ -1,10 +1,11 @@
-import { HOUR_MS } from '../../domain/time.js';
+import { HOUR_MS, MINUTE_MS } from '../../domain/time.js';
 import { readEvents } from '../partner/eventReader.js';
 import { quoteSchema } from '../partner/schemas.js';
 import { findAsset, storeAssets } from './assets.js';
 import { storeQuotes } from './quotes.js';
 
 const CATALOGUE_MAX_AGE_MS = HOUR_MS;
+const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 
 /** Copies the partner's asset catalogue and quotes into the database. */
 export function createMarketFeed(context) {
@@ -22,10 +23,13 @@ export function createMarketFeed(context) {
   }
 
   function parseQuotes(rawQuotes) {
-    const results = rawQuotes.map((rawQuote) => quoteSchema.safeParse(rawQuote));
-    const invalidCount = results.filter((result) => !result.success).length;
+    const quotes = rawQuotes
+      .map((rawQuote) => quoteSchema.safeParse(rawQuote).data)
+      // A quote from the future would never go stale, and would outrank every real one.
+      .filter((quote) => quote && Date.parse(quote.asOf) <= clock.now() + MAX_CLOCK_SKEW_MS);
+    const invalidCount = rawQuotes.length - quotes.length;
     if (invalidCount > 0) logger.warn({ invalidCount }, 'Skipped invalid partner quotes');
-    return results.filter((result) => result.success).map((result) => result.data);
+    return quotes;
   }
 
   const getSplitCount = (quote) => findAsset(context, quote.symbol)?.splitCount;
