@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ACCOUNT_LABELS, ACCOUNT_TYPES } from '../../domain/accounts.js';
+import { SECOND_MS } from '../../domain/time.js';
 import { requireApprovedIdentity } from '../auth/sessionGuard.js';
 import { ApiError } from '../http/errors.js';
 import { parseInput } from '../http/validation.js';
@@ -11,6 +12,7 @@ import {
   serializeAccount,
 } from './accounts.js';
 import { getCashBreakdown } from './cashBreakdown.js';
+import { createSettlementPublisher } from './settlementUpdates.js';
 
 const newAccountSchema = z.object({ type: z.enum(ACCOUNT_TYPES, 'Choose an account type.') });
 
@@ -43,4 +45,9 @@ export function registerAccounts(context, { investor: router }) {
   });
 
   context.partnerEventHandlers.set('account.opened', handleAccountOpened);
+  context.scheduler.addJob({
+    name: 'publish-settlements',
+    intervalMs: 10 * SECOND_MS,
+    run: createSettlementPublisher(context),
+  });
 }

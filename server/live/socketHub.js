@@ -34,6 +34,8 @@ export function createSocketHub() {
     },
 
     isUserConnected: (userId) => io.sockets.adapter.rooms.has(getUserRoom(userId)),
+    listConnectedUserIds: () =>
+      new Set([...io.sockets.sockets.values()].map((socket) => socket.data.session.userId)),
     sendToUser: (userId, name, payload) => io.to(getUserRoom(userId)).emit(name, payload),
     broadcastQuotes: (payload) => io.to(QUOTES_ROOM).emit('quotes', payload),
     disconnectSession: (tokenHash) => io.in(getSessionRoom(tokenHash)).disconnectSockets(true),
