@@ -31,7 +31,9 @@ function checkAsset({ request, asset, sellableQuantity }) {
 
 function checkLimitPrice({ request, asset }) {
   const tickSize = getTickSize(asset, request.limitPrice);
-  if (Decimal(request.limitPrice).mod(tickSize).eq(0)) return null;
+  if (Decimal(request.limitPrice).mod(tickSize).eq(0)) {
+    return checkMaximumAmount(floorToCents(request.limitPrice), 'limitPrice');
+  }
   const message = `Limit price moves in steps of ${formatPrice(tickSize)}`;
   return { code: 'invalid_tick', message, field: 'limitPrice' };
 }

@@ -35,6 +35,11 @@ export function registerActivity(context, { investor: router }) {
   router.get('/activity.csv', async (request, response) => {
     const { accounts, filters } = parseActivityRequest(request);
     response.attachment('truepenny-activity.csv');
-    await pipeline(createActivityCsvStream(context, accounts, filters), response);
+    try {
+      await pipeline(createActivityCsvStream(context, accounts, filters), response);
+    } catch (error) {
+      const hasClientDisconnected = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+      if (!hasClientDisconnected) throw error;
+    }
   });
 }

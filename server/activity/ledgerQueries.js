@@ -16,7 +16,7 @@ export function listLedgerEntries({ db }, accounts, { kind = null, symbol = null
            orderId, transferId, createdAt
          FROM ledger_entries
          WHERE accountId = :accountId AND (createdAt, id) < (:cursorTime, :cursor)
-           AND (:kind IS NULL OR kind = :kind) AND (:symbol IS NULL OR symbol = :symbol)
+           ${kind ? 'AND kind = :kind' : ''} ${symbol ? 'AND symbol = :symbol' : ''}
          ORDER BY createdAt DESC, id DESC LIMIT :limit + 1`,
         { accountId: account.id, kind, symbol, cursorTime: cursorTime ?? cursor, cursor, limit },
       ),

@@ -1,19 +1,11 @@
 import { formatAssetLabel, formatUnits } from '../../domain/assets.js';
 import { findAccount } from '../accounts/accounts.js';
 import { getHolding, recordSplit } from '../holdings/holdings.js';
+import { listPendingSplits } from '../holdings/splitUnits.js';
 import { publishToUser } from '../live/publish.js';
 import { getAssetSummary } from '../market/assets.js';
 import { createNotice } from '../notices/createNotice.js';
 import { listOpenOrders } from '../orders/orderQueries.js';
-
-function listPendingSplits({ db }, { accountId, symbol }) {
-  return db.all(
-    `SELECT splitCount, ratio FROM pending_splits JOIN splits USING (symbol, splitCount)
-     WHERE accountId = ? AND symbol = ? ORDER BY splitCount`,
-    accountId,
-    symbol,
-  );
-}
 
 export function checkNoPendingSplit(context, position) {
   if (listPendingSplits(context, position).length === 0) return null;

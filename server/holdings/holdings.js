@@ -1,8 +1,9 @@
 // The only module that writes holdings and lots. A position is { accountId, symbol }.
-import { Decimal, floorQuantity } from '../../domain/decimal.js';
+import { Decimal } from '../../domain/decimal.js';
 import { consumeLots, splitLots } from '../../domain/lots.js';
 import { getUnfilledQuantity } from '../../domain/orderProgress.js';
 import { getNowIso } from '../clock.js';
+import { scaleQuantity } from './splitUnits.js';
 
 const SELECT_LOTS = `SELECT id, quantity, costCents, acquiredAt FROM lots
   WHERE accountId = :accountId AND symbol = :symbol ORDER BY acquiredAt, id`;
@@ -20,8 +21,8 @@ export function listOpenHoldings({ db }, accountId) {
   return db.all("SELECT * FROM holdings WHERE accountId = ? AND quantity != '0'", accountId);
 }
 
-export function listLots({ db }, position) {
-  return db.all(SELECT_LOTS, position);
+export function listOldestLots({ db }, position, limit) {
+  return db.all(`${SELECT_LOTS} LIMIT :limit`, { ...position, limit });
 }
 
 /** The quantity held, less what open sells are still waiting to sell. */
@@ -62,7 +63,7 @@ function saveLots({ db }, lots) {
   }
 }
 
-export function recordPurchase(context, order, { quantity, amountCents, executedAt }) {
+export function recordPurchase(context, order, { quantity, splitCount, amountCents, executedAt }) {
   const holding = getHolding(context, order);
   context.db.run(
     'INSERT INTO lots (accountId, symbol, quantity, costCents, acquiredAt) VALUES (?, ?, ?, ?, ?)',
@@ -74,26 +75,26 @@ export function recordPurchase(context, order, { quantity, amountCents, executed
   );
   holding.quantity = Decimal(holding.quantity).plus(quantity).toString();
   holding.costBasisCents += amountCents;
-  saveHolding(context, holding, order.splitCount);
+  saveHolding(context, holding, splitCount);
 }
 
 /** Returns the gain that the sale realized, in cents. */
-export function recordSale(context, order, { quantity, amountCents }) {
+export function recordSale(context, order, { quantity, splitCount, amountCents }) {
   const holding = getHolding(context, order);
   const { basisCents, changedLots } = consumeLots(context.db.iterate(SELECT_LOTS, order), quantity);
   saveLots(context, changedLots);
   holding.quantity = Decimal(holding.quantity).minus(quantity).toString();
   holding.costBasisCents -= basisCents;
   holding.realizedGainCents += amountCents - basisCents;
-  saveHolding(context, holding, order.splitCount);
+  saveHolding(context, holding, splitCount);
   return amountCents - basisCents;
 }
 
 /** Scales a position and returns its holding. */
 export function recordSplit(context, position, { ratio, splitCount }) {
   const holding = getHolding(context, position);
-  saveLots(context, splitLots(listLots(context, position), ratio));
-  holding.quantity = floorQuantity(Decimal(holding.quantity).times(ratio)).toString();
+  saveLots(context, splitLots(context.db.all(SELECT_LOTS, position), ratio));
+  holding.quantity = scaleQuantity(holding.quantity, { ratio });
   if (holding.quantity === '0') {
     // A reverse split rounded the position away, so its cost is a realized loss.
     holding.realizedGainCents -= holding.costBasisCents;

@@ -4,7 +4,8 @@ import { createOffsetPage, offsetPageQuerySchema } from '../http/paging.js';
 import { parseInput } from '../http/validation.js';
 import { getAssetSummary, requireAsset } from '../market/assets.js';
 import { findQuote } from '../market/quotes.js';
-import { getHolding, getSellableQuantity, listLots, listOpenHoldings } from './holdings.js';
+import { getHolding, getSellableQuantity, listOldestLots, listOpenHoldings } from './holdings.js';
+import { getQuantityInQuoteUnits } from './splitUnits.js';
 
 function getUnitCost(costCents, quantity) {
   return quantity === '0' ? null : roundPrice(convertToDollars(costCents).div(quantity)).toString();
@@ -12,7 +13,9 @@ function getUnitCost(costCents, quantity) {
 
 function serializeHolding(context, holding) {
   const quote = findQuote(context, holding.symbol);
-  const valueCents = quote ? getValueCents(holding.quantity, quote.price) : holding.costBasisCents;
+  const valueCents = quote
+    ? getValueCents(getQuantityInQuoteUnits(context, holding), quote.price)
+    : holding.costBasisCents;
   return {
     ...holding,
     asset: getAssetSummary(context, holding.symbol),
@@ -53,8 +56,9 @@ export function registerHoldings(context, { investor: router }) {
   });
 
   router.get('/accounts/:id/holdings/:symbol/lots', (request, response) => {
-    const lots = listLots(context, requirePosition(request));
     const paging = parseInput(offsetPageQuerySchema, request.query);
+    const lotCount = paging.cursor + paging.limit + 1;
+    const lots = listOldestLots(context, requirePosition(request), lotCount);
     response.json(createOffsetPage(lots, paging, serializeLot));
   });
 }

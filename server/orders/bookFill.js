@@ -1,7 +1,6 @@
 import { ACCOUNT_LABELS, getAvailableCents } from '../../domain/accounts.js';
 import { formatAssetLabel, isToken } from '../../domain/assets.js';
 import { getSettlementDate } from '../../domain/calendar.js';
-import { Decimal } from '../../domain/decimal.js';
 import { formatCents, formatPrice, formatQuantity } from '../../domain/formatNumber.js';
 import {
   addFill,
@@ -12,12 +11,14 @@ import {
 } from '../../domain/orderProgress.js';
 import { getNewYorkDate } from '../../domain/time.js';
 import { changeCash } from '../cash/cash.js';
+import { getNowIso } from '../clock.js';
 import { recordPurchase, recordSale } from '../holdings/holdings.js';
+import { convertToPositionUnits } from '../holdings/splitUnits.js';
 import { getAssetSummary } from '../market/assets.js';
 import { createNotice } from '../notices/createNotice.js';
 import { wasEventSetAside } from '../partner/setAsideEvents.js';
 import { closeOrder, closeOrderIfConfirmed } from './closeOrder.js';
-import { findOrder, requireEventOrder } from './orderQueries.js';
+import { requireEventOrder } from './orderQueries.js';
 import { publishOrder } from './serializeOrder.js';
 import { assertFillIsBookable, assertFillMatchesOrder } from './validateFill.js';
 
@@ -41,6 +42,13 @@ function saveProgress({ db }, order, fill) {
   return updatedOrder;
 }
 
+/** A wrong time from the partner must not hasten or postpone settlement. */
+function clampExecutionTime(context, order, { executedAt }) {
+  const now = getNowIso(context);
+  if (executedAt > now) return now;
+  return executedAt < order.createdAt ? order.createdAt : executedAt;
+}
+
 /** Books the fill's cash, units and notice. Returns the updated order. */
 function bookFill(context, order, fill, { allowDebt }) {
   const isBuy = order.side === 'buy';
@@ -61,7 +69,9 @@ function bookFill(context, order, fill, { allowDebt }) {
     allowDebt,
   });
 
-  const trade = { quantity: fill.quantity, amountCents, executedAt: fill.executedAt };
+  const executedAt = clampExecutionTime(context, order, fill);
+  const units = convertToPositionUnits(context, order, fill.quantity);
+  const trade = { ...units, amountCents, executedAt };
   let realizedGainCents = null;
   if (isBuy) recordPurchase(context, order, trade);
   else realizedGainCents = recordSale(context, order, trade);
@@ -79,8 +89,8 @@ function bookFill(context, order, fill, { allowDebt }) {
     amountCents,
     realizedGainCents,
     getAvailableCents(account),
-    fill.executedAt,
-    needsSettlement ? getSettlementDate(getNewYorkDate(Date.parse(fill.executedAt))) : null,
+    executedAt,
+    needsSettlement ? getSettlementDate(getNewYorkDate(Date.parse(executedAt))) : null,
   );
 
   createNotice(context, {
@@ -117,16 +127,4 @@ export function handleOrderFilled(context, fill, { isStaffOverride }) {
   } else {
     closeOrderIfConfirmed(context, updatedOrder);
   }
-}
-
-/** A dismissed fill counts towards the partner's final quantity, so that the order can close. */
-export function handleEventDismissed(context, { orderId, reasonCode, event }) {
-  if (orderId === null || event.type !== 'order.filled') return;
-  const order = findOrder(context, orderId);
-  // A malformed fill has no usable quantity, so it stands for whatever the order is waiting for.
-  const quantity = reasonCode === 'malformed' ? (order.finalQuantity ?? 0) : event.quantity;
-  order.dismissedQuantity = Decimal(order.dismissedQuantity).plus(quantity).toString();
-  context.db.run('UPDATE orders SET dismissedQuantity = :dismissedQuantity WHERE id = :id', order);
-  publishOrder(context, order);
-  closeOrderIfConfirmed(context, order);
 }

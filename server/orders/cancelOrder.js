@@ -1,10 +1,10 @@
+import { isOrderCancelling } from '../../domain/orderProgress.js';
 import { getNowIso } from '../clock.js';
 import { deleteUnsentCommand, enqueueCommand } from '../partner/outbox.js';
 import { closeOrder } from './closeOrder.js';
-import { listOverdueOrders, scheduleFollowUp } from './followUpSchedule.js';
+import { scheduleFollowUp } from './followUpSchedule.js';
+import { findOrder } from './orderQueries.js';
 import { publishOrder } from './serializeOrder.js';
-
-const FOLLOW_UP_BATCH_SIZE = 100;
 
 function closeIfUnsent(context, order, closeReason) {
   if (!deleteUnsentCommand(context, order.id, 'order.place')) return false;
@@ -34,22 +34,9 @@ export function requestCancel(context, order, reason) {
   return false;
 }
 
-function followUpBatch(context) {
-  const orders = listOverdueOrders(context, FOLLOW_UP_BATCH_SIZE);
-  for (const order of orders) {
-    const isClosed = order.partnerOutcome === null && requestCancel(context, order, 'expired');
-    if (!isClosed) {
-      enqueueCommand(context, order.id, { type: 'order.replay', orderId: order.id });
-      scheduleFollowUp(context, order);
-    }
-  }
-  return orders.length;
-}
-
-/** Cancels expired orders, and asks again for the events of orders that should have closed. */
-export async function followUpOverdueOrders(context, { signal }) {
-  let orderCount;
-  do {
-    orderCount = await context.db.write(() => followUpBatch(context));
-  } while (orderCount === FOLLOW_UP_BATCH_SIZE && !signal.aborted);
+/** Closes an order that was cancelled during a placement attempt that the partner then refused. */
+export function handleCommandNotProcessed(context, command) {
+  if (command.type !== 'order.place') return;
+  const order = findOrder(context, command.orderId);
+  if (isOrderCancelling(order)) closeIfUnsent(context, order, order.cancelReason);
 }

@@ -7,6 +7,7 @@ import { changeCash } from '../cash/cash.js';
 import { getNowIso } from '../clock.js';
 import { getAssetSummary } from '../market/assets.js';
 import { createNotice } from '../notices/createNotice.js';
+import { isOrderUnderReview } from '../partner/setAsideEvents.js';
 import { scheduleFollowUp } from './followUpSchedule.js';
 import { requireEventOrder } from './orderQueries.js';
 import { publishOrder } from './serializeOrder.js';
@@ -20,7 +21,7 @@ function createClosureNotice(context, order, { status, closeReason }) {
     userId: order.userId,
     kind: 'order',
     title: `Order ${status}: ${description}`,
-    body: cause + release,
+    body: (/[.!?]$/.test(cause) ? cause : `${cause}.`) + release,
     symbol: order.symbol,
     orderId: order.id,
   });
@@ -49,10 +50,10 @@ export function closeOrder(context, order, { status, closeReason = null }) {
   context.events.emit('orderClosed', order);
 }
 
-function getClosure({ partnerOutcome, cancelReason, dismissedQuantity }) {
+function getClosure({ partnerOutcome, cancelReason, filledQty, finalQuantity }) {
   switch (partnerOutcome) {
     case 'filled':
-      return dismissedQuantity === '0'
+      return Decimal(filledQty).gte(finalQuantity)
         ? { status: 'filled' }
         : { status: 'cancelled', closeReason: 'fill_dismissed' };
     case 'rejected':
@@ -64,26 +65,41 @@ function getClosure({ partnerOutcome, cancelReason, dismissedQuantity }) {
   }
 }
 
+// Dismissed fills must match exactly: one that the partner never counted could hide a late fill.
+function areAllFillsAccountedFor({ filledQty, dismissedQuantity, finalQuantity }) {
+  const missingQuantity = Decimal(finalQuantity).minus(filledQty);
+  return missingQuantity.lte(0) || missingQuantity.eq(dismissedQuantity);
+}
+
 /** Closes an order once the partner has closed it and all its fills are booked or dismissed. */
 export function closeOrderIfConfirmed(context, order) {
   if (!isOrderOpen(order) || order.partnerOutcome === null) return;
-  if (Decimal(order.filledQty).plus(order.dismissedQuantity).gte(order.finalQuantity)) {
-    closeOrder(context, order, getClosure(order));
-  } else {
-    scheduleFollowUp(context, order);
-  }
+  if (areAllFillsAccountedFor(order)) closeOrder(context, order, getClosure(order));
+  else scheduleFollowUp(context, order);
 }
 
-export function handleOrderClosed(context, event) {
-  const order = requireEventOrder(context, event);
-  if (!isOrderOpen(order) || order.partnerOutcome !== null) return;
-  const isRejected = event.outcome === 'rejected';
-  const updatedOrder = context.db.get(
+function savePartnerOutcome({ db }, order, { outcome, filledQuantity, reason }) {
+  return db.get(
     'UPDATE orders SET partnerOutcome = ?, finalQuantity = ?, rejectReason = ? WHERE id = ? RETURNING *',
-    event.outcome,
-    event.filledQuantity,
-    isRejected ? (event.reason ?? 'Our broker partner refused it.') : null,
+    outcome,
+    filledQuantity,
+    outcome === 'rejected' ? reason || 'Our broker partner refused it.' : null,
     order.id,
   );
-  closeOrderIfConfirmed(context, updatedOrder);
+}
+
+export function handleOrderClosed(context, event, { isStaffOverride }) {
+  const order = requireEventOrder(context, event);
+  if (!isOrderOpen(order)) return;
+  // A replay repeats every fill before the closure, so what is missing now is what staff dismissed.
+  const isReplayAfterDismissal =
+    order.partnerOutcome !== null &&
+    order.hasDismissedFill === 1 &&
+    !isOrderUnderReview(context, order.id);
+  const updatedOrder = savePartnerOutcome(context, order, event);
+  if (isStaffOverride || isReplayAfterDismissal) {
+    closeOrder(context, updatedOrder, getClosure(updatedOrder));
+  } else {
+    closeOrderIfConfirmed(context, updatedOrder);
+  }
 }

@@ -11,9 +11,10 @@ import {
 import { createPage, pageQuerySchema } from '../http/paging.js';
 import { parseInput } from '../http/validation.js';
 import { requireApprovedIdentity } from '../auth/sessionGuard.js';
-import { handleEventDismissed, handleOrderFilled } from './bookFill.js';
-import { followUpOverdueOrders, requestCancel } from './cancelOrder.js';
+import { handleOrderFilled } from './bookFill.js';
+import { handleCommandNotProcessed, requestCancel } from './cancelOrder.js';
 import { handleOrderClosed } from './closeOrder.js';
+import { followUpOverdueOrders, handleEventDismissed } from './followUpOrders.js';
 import { findOrder, listUserOrders, requireUserOrder } from './orderQueries.js';
 import { placeOrder } from './placeOrder.js';
 import { publishOrder, serializeOrder, serializeOrderDetail } from './serializeOrder.js';
@@ -82,6 +83,9 @@ export function registerOrders(context, routers) {
   addOrderRoutes(context, routers.investor);
   context.partnerEventHandlers.set('order.filled', handleOrderFilled);
   context.partnerEventHandlers.set('order.closed', handleOrderClosed);
+  context.events.on('commandNotProcessed', (command) =>
+    handleCommandNotProcessed(context, command),
+  );
   context.events.on('eventDismissed', (dismissal) => handleEventDismissed(context, dismissal));
   context.events.on('eventSetAside', ({ orderId }) => {
     if (orderId) publishOrder(context, findOrder(context, orderId));

@@ -2,6 +2,7 @@ import { roundToCents } from '../../domain/decimal.js';
 import { getAveragePrice, getExecutedCents } from '../../domain/orderProgress.js';
 import { publishToUser } from '../live/publish.js';
 import { getAssetSummary } from '../market/assets.js';
+import { isOrderUnderReview } from '../partner/setAsideEvents.js';
 import { findOrder } from './orderQueries.js';
 
 export function serializeOrder(context, order) {
@@ -43,9 +44,7 @@ export function serializeOrderDetail(context, order) {
     ...serializeOrder(context, order),
     availableAfterSubmitCents: order.availableAfterSubmitCents,
     availableAfterCloseCents: order.availableAfterCloseCents,
-    isUnderReview: Boolean(
-      db.get("SELECT 1 FROM set_aside_events WHERE orderId = ? AND status = 'open'", order.id),
-    ),
+    isUnderReview: isOrderUnderReview(context, order.id),
     fills: db.all(
       `SELECT executionId, quantity, price, amountCents, realizedGainCents, availableAfterCents,
          executedAt, settlesOn

@@ -7,7 +7,7 @@ import {
   isPricePastCap,
 } from '../../domain/orderProgress.js';
 import { getHolding, getSellableQuantity } from '../holdings/holdings.js';
-import { findAsset } from '../market/assets.js';
+import { convertToPositionUnits } from '../holdings/splitUnits.js';
 import { InvalidEventError } from '../partner/errors.js';
 
 /** Throws if the fill breaks the order's terms. Staff can override these checks. */
@@ -27,15 +27,17 @@ export function assertFillMatchesOrder(order, fill) {
 
 /** Throws if booking the fill would corrupt a position. Nobody can override these checks. */
 export function assertFillIsBookable(context, order, fill) {
-  const isOpen = isOrderOpen(order);
-  if (!isOpen && order.splitCount !== findAsset(context, order.symbol).splitCount) {
-    throw new InvalidEventError('before_split', `${order.symbol} has split since this fill`);
+  const { quantity } = convertToPositionUnits(context, order, fill.quantity);
+  if (quantity === '0') {
+    const message = `Fill quantity ${fill.quantity} is 0 after the split of ${order.symbol}`;
+    throw new InvalidEventError('before_split', message);
   }
   if (order.side === 'buy') return;
   const sellableQuantity = getSellableQuantity(context, getHolding(context, order));
-  const maxQuantity = Decimal(sellableQuantity).plus(isOpen ? getUnfilledQuantity(order) : 0);
-  if (maxQuantity.lt(fill.quantity)) {
-    const message = `Fill quantity ${fill.quantity} exceeds the ${maxQuantity} that can be sold`;
+  const heldQuantity = isOrderOpen(order) ? getUnfilledQuantity(order) : 0;
+  const maxQuantity = Decimal(sellableQuantity).plus(heldQuantity);
+  if (maxQuantity.lt(quantity)) {
+    const message = `Fill quantity ${quantity} exceeds the ${maxQuantity} that can be sold`;
     throw new InvalidEventError('exceeds_holdings', message);
   }
 }

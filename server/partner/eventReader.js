@@ -1,6 +1,7 @@
 import { SqliteError } from 'better-sqlite3';
+import { findAsset, storeAssets } from '../market/assets.js';
 import { applyEvent } from './applyEvent.js';
-import { InvalidEventError } from './errors.js';
+import { InvalidEventError, PartnerError } from './errors.js';
 import { setEventAside } from './setAsideEvents.js';
 
 const PAGE_SIZE = 200;
@@ -36,6 +37,21 @@ function applyEventPage(context, events) {
   context.db.run('UPDATE partner_cursor SET eventSequence = ?', eventSequence);
 }
 
+/** An event can name an asset that was listed after the catalogue was last read. */
+async function fetchUnknownAssets(context, events, signal) {
+  const hasUnknownAsset = events.some(
+    ({ symbol }) => typeof symbol === 'string' && !findAsset(context, symbol),
+  );
+  if (!hasUnknownAsset) return;
+  try {
+    const { assets } = await context.partner.listAssets({ signal });
+    await context.db.write(() => storeAssets(context, assets));
+  } catch (error) {
+    // Without the catalogue that event is set aside, and holds up no other.
+    if (!(error instanceof PartnerError)) throw error;
+  }
+}
+
 /** Applies every event after the stored cursor. The cursor commits together with the effects. */
 export async function readEvents(context, { signal, waitMs = 0 }) {
   const { db, partner } = context;
@@ -43,6 +59,7 @@ export async function readEvents(context, { signal, waitMs = 0 }) {
   do {
     const after = getEventSequence(context);
     ({ events } = await partner.listEvents({ after, limit: PAGE_SIZE, waitMs, signal }));
+    await fetchUnknownAssets(context, events, signal);
     if (events.length > 0) await db.write(() => applyEventPage(context, events));
   } while (events.length === PAGE_SIZE);
 }

@@ -5,18 +5,22 @@ const BATCH_SIZE = 500;
 
 /**
  * Inside a write, queues a command for the partner. `subjectId` is the record that it concerns.
- * A command that is still unsent at `expiresAt` is never sent.
+ * A command that is still unsent at `expiresAt` is never sent. A repeated command replaces the
+ * queued row, so the acknowledgement of a request already in flight does not remove it.
  */
 export function enqueueCommand({ db, scheduler }, subjectId, command) {
   db.run(
-    `INSERT INTO outbox (type, subjectId, commandJson, expiresAt) VALUES (?, ?, ?, ?)
-     ON CONFLICT (subjectId, type) DO NOTHING`,
+    'REPLACE INTO outbox (type, subjectId, commandJson, expiresAt) VALUES (?, ?, ?, ?)',
     command.type,
     subjectId,
     JSON.stringify(command),
     command.expiresAt ?? null,
   );
   db.afterCommit(() => scheduler.triggerJob(OUTBOX_JOB_NAME));
+}
+
+export function isCommandQueued({ db }, subjectId, type) {
+  return Boolean(db.get('SELECT 1 FROM outbox WHERE subjectId = ? AND type = ?', subjectId, type));
 }
 
 /** Removes a command that cannot have reached the partner. Returns whether there was one. */
@@ -48,11 +52,17 @@ function claimBatch(context) {
   return rows;
 }
 
-async function sendBatch({ db, partner }, rows) {
+async function sendBatch({ db, partner, events }, rows) {
+  const commands = rows.map((row) => JSON.parse(row.commandJson));
   try {
-    await partner.sendCommands(rows.map((row) => JSON.parse(row.commandJson)));
+    await partner.sendCommands(commands);
   } catch (error) {
-    if (error.wasNotProcessed) await db.write(() => addAttempts(db, rows, -1));
+    if (error.wasNotProcessed) {
+      await db.write(() => {
+        addAttempts(db, rows, -1);
+        for (const command of commands) events.emit('commandNotProcessed', command);
+      });
+    }
     throw error;
   }
 }

@@ -1,7 +1,8 @@
 // The messages of docs/partner-contract.md.
 import { z } from 'zod';
+import { MAXIMUM_AMOUNT_CENTS } from '../../domain/accounts.js';
 import { ASSET_CLASSES } from '../../domain/assets.js';
-import { PRICE_DECIMALS, QUANTITY_DECIMALS } from '../../domain/decimal.js';
+import { Decimal, PRICE_DECIMALS, QUANTITY_DECIMALS, ceilToCents } from '../../domain/decimal.js';
 import {
   centsSchema,
   createDecimalSchema,
@@ -12,6 +13,10 @@ import {
   quantitySchema,
   symbolSchema,
 } from '../../domain/schemas.js';
+
+// Far above any real event, and low enough that sums of cents stay safe integers.
+const MAX_EVENT_CENTS = 100 * MAXIMUM_AMOUNT_CENTS;
+const MAX_SPLIT_RATIO = 1_000_000;
 
 const reasonSchema = z.string().max(500).nullable().default(null);
 const splitCountSchema = z.int().min(0);
@@ -29,13 +34,22 @@ export const EVENT_SCHEMAS = {
     status: z.enum(['verified', 'failed']),
     reason: reasonSchema,
   }),
-  'order.filled': z.object({
-    orderId: idSchema,
-    executionId: idSchema,
-    quantity: quantitySchema,
-    price: priceSchema,
-    executedAt: isoTimeSchema,
-  }),
+  'order.filled': z
+    .object({
+      orderId: idSchema,
+      executionId: idSchema,
+      quantity: quantitySchema,
+      price: priceSchema,
+      executedAt: isoTimeSchema,
+    })
+    .refine(
+      ({ quantity, price }) => ceilToCents(Decimal(quantity).times(price)) <= MAX_EVENT_CENTS,
+      {
+        path: ['price'],
+        message: `quantity × price must be at most ${MAX_EVENT_CENTS} cents`,
+        when: ({ issues }) => issues.length === 0,
+      },
+    ),
   'order.closed': z.object({
     orderId: idSchema,
     outcome: z.enum(['filled', 'cancelled', 'expired', 'split', 'rejected']),
@@ -49,7 +63,10 @@ export const EVENT_SCHEMAS = {
   }),
   'asset.split': z.object({
     symbol: symbolSchema,
-    ratio: createPositiveDecimalSchema('Ratio', PRICE_DECIMALS),
+    ratio: createPositiveDecimalSchema('Ratio', PRICE_DECIMALS).refine(
+      (ratio) => Decimal(ratio).lte(MAX_SPLIT_RATIO),
+      `Ratio must be at most ${MAX_SPLIT_RATIO}`,
+    ),
     splitCount: splitCountSchema,
     effectiveAt: isoTimeSchema,
   }),
@@ -57,7 +74,10 @@ export const EVENT_SCHEMAS = {
     dividendId: idSchema,
     accountId: idSchema,
     symbol: symbolSchema,
-    amountCents: centsSchema,
+    amountCents: centsSchema.max(
+      MAX_EVENT_CENTS,
+      `Amount must be at most ${MAX_EVENT_CENTS} cents`,
+    ),
   }),
 };
 
@@ -92,7 +112,7 @@ export const assetListSchema = z.object({
 
 export const quoteSchema = z.object({
   symbol: symbolSchema,
-  price: priceSchema,
+  price: priceSchema.refine((price) => ceilToCents(price) <= MAXIMUM_AMOUNT_CENTS),
   previousClose: priceSchema,
   asOf: isoTimeSchema,
   splitCount: splitCountSchema,

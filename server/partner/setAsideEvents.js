@@ -3,9 +3,13 @@ import { ApiError, requireFound } from '../http/errors.js';
 import { applyEvent } from './applyEvent.js';
 import { InvalidEventError } from './errors.js';
 
-function getEventKey({ sequence, ...event }) {
-  if (event.type === 'order.filled') return JSON.stringify([event.orderId, event.executionId]);
+function getContentKey({ sequence, ...event }) {
   return JSON.stringify(event, Object.keys(event).sort());
+}
+
+function getEventKey(event) {
+  if (event.type === 'order.filled') return JSON.stringify([event.orderId, event.executionId]);
+  return getContentKey(event);
 }
 
 function findEventOwner({ db }, event) {
@@ -28,7 +32,7 @@ export function setEventAside(context, event, error) {
      ON CONFLICT (eventKey) DO NOTHING`,
     {
       // A malformed event has no trustworthy identity, so it must not shadow a corrected one.
-      eventKey: error.code === 'malformed' ? `sequence:${event.sequence}` : getEventKey(event),
+      eventKey: error.code === 'malformed' ? getContentKey(event) : getEventKey(event),
       eventJson: JSON.stringify(event),
       reasonCode: error instanceof InvalidEventError ? error.code : 'handler_failed',
       reason: error.message,
@@ -38,6 +42,18 @@ export function setEventAside(context, event, error) {
     },
   );
   context.events.emit('eventSetAside', { orderId: owner?.orderId ?? null });
+}
+
+/** Offers staff an event that the partner should have sent. `reason` says when to book it. */
+export function proposeEvent(context, event, reason) {
+  const proposal = { ...event, proposedAt: getNowIso(context) };
+  setEventAside(context, proposal, new InvalidEventError('unconfirmed', reason));
+}
+
+export function isOrderUnderReview({ db }, orderId) {
+  return Boolean(
+    db.get("SELECT 1 FROM set_aside_events WHERE orderId = ? AND status = 'open'", orderId),
+  );
 }
 
 /** Whether staff have, or had, this event. A repeated delivery must then change nothing. */

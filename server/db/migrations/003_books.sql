@@ -13,6 +13,9 @@ CREATE TABLE accounts (
   netDepositCents INTEGER NOT NULL DEFAULT 0,
   openedAt TEXT NOT NULL,
   UNIQUE (userId, type),
+  -- Above 2^53 a JavaScript number no longer holds every integer.
+  CONSTRAINT balances_are_safe_integers
+    CHECK (max(cashCents, debtCents, pendingDepositCents, abs(netDepositCents)) < 1 << 53),
   CONSTRAINT available_cash_is_not_negative
     CHECK (cashCents >= cashReservedCents + pendingWithdrawalCents)
 ) STRICT;
@@ -38,7 +41,9 @@ CREATE TABLE orders (
   -- What the partner reported on closing. The order closes once fills reach finalQuantity.
   partnerOutcome TEXT,
   finalQuantity TEXT,
+  -- A malformed fill has no usable quantity, so it sets only hasDismissedFill.
   dismissedQuantity TEXT NOT NULL DEFAULT '0',
+  hasDismissedFill INTEGER NOT NULL DEFAULT 0,
   rejectReason TEXT,
   cancelReason TEXT,
   closeReason TEXT,
@@ -48,6 +53,7 @@ CREATE TABLE orders (
   expiresAt TEXT NOT NULL,
   -- When to ask the partner about the order if it is still open.
   followUpAt TEXT NOT NULL,
+  replayCount INTEGER NOT NULL DEFAULT 0,
   cancelRequestedAt TEXT,
   closedAt TEXT,
   CHECK ((amountCents IS NULL) != (quantity IS NULL)),
@@ -172,6 +178,9 @@ CREATE TABLE ledger_entries (
 ) STRICT;
 
 CREATE INDEX ledger_by_account ON ledger_entries (accountId, createdAt);
+CREATE INDEX ledger_by_kind ON ledger_entries (accountId, kind, createdAt);
+CREATE INDEX ledger_by_symbol ON ledger_entries (accountId, symbol, createdAt)
+  WHERE symbol IS NOT NULL;
 CREATE UNIQUE INDEX ledger_by_reference ON ledger_entries (reference, accountId)
   WHERE reference IS NOT NULL;
 
