@@ -17,6 +17,7 @@ import {
   listUserTransfers,
   serializeTransfer,
 } from './transferQueries.js';
+import { proposeTransferOutcome } from './unreadableOutcome.js';
 
 export function registerTransfers(context, { investor: router }) {
   router.post('/transfers', requireApprovedIdentity, async (request, response) => {
@@ -58,4 +59,5 @@ export function registerTransfers(context, { investor: router }) {
   });
 
   context.partnerEventHandlers.set('transfer.ended', handleTransferEnded);
+  context.events.on('eventDismissed', (dismissal) => proposeTransferOutcome(context, dismissal));
 }
