@@ -1,4 +1,5 @@
 import pino from 'pino';
+import { attachWebApp } from './browser/attachWebApp.js';
 import { readEnvironment } from './environment.js';
 import { seedSandbox } from './seed/seedSandbox.js';
 import { TEST_LOGINS } from './seed/testLogins.js';
@@ -33,6 +34,7 @@ function startFromEnvironment() {
     startMs: environment.SANDBOX_NOW,
     partnerOptions: { historyDirectory },
     seed: seedSandbox,
+    attachWebApp,
     logger: pino({ level: 'warn' }),
   });
 }

@@ -6,7 +6,7 @@ import { HOUR_MS } from '../../domain/time.js';
 
 const MIN_SESSION_REMAINDER_MS = 2 * HOUR_MS;
 // Late enough for a one-day chart to have a shape.
-const SESSION_START_OFFSET_MS = HOUR_MS;
+const SESSION_START_OFFSET_MS = 3 * HOUR_MS;
 
 export function createClockSetting(timeMs, isRunning) {
   return { timeMs, runningSinceMs: isRunning ? Date.now() : null };
@@ -16,11 +16,12 @@ export function readClock({ timeMs, runningSinceMs }) {
   return runningSinceMs === null ? timeMs : timeMs + Math.max(0, Date.now() - runningSinceMs);
 }
 
-/** `timeMs` if hours of a trading session are left then, and otherwise early in the next one. */
+/** The first time from `timeMs` on that is hours into a trading session, with hours of it left. */
 export function findTradingTimeMs(timeMs) {
   const { opensAtMs, closesAtMs } = getCurrentOrNextSession(timeMs);
-  if (timeMs < opensAtMs) return opensAtMs + SESSION_START_OFFSET_MS;
-  return closesAtMs - timeMs >= MIN_SESSION_REMAINDER_MS ? timeMs : findTradingTimeMs(closesAtMs);
+  const candidateMs = Math.max(timeMs, opensAtMs + SESSION_START_OFFSET_MS);
+  const hasHoursLeft = closesAtMs - candidateMs >= MIN_SESSION_REMAINDER_MS;
+  return hasHoursLeft ? candidateMs : findTradingTimeMs(closesAtMs);
 }
 
 /**

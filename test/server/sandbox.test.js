@@ -23,7 +23,7 @@ function createTemporaryDirectory(testContext) {
 describe('sandbox clock', () => {
   it('starts on Monday morning when it is Sunday night', () => {
     const startMs = findTradingTimeMs(Date.parse('2027-01-10T22:00:00-05:00'));
-    assert.equal(startMs, Date.parse('2027-01-11T10:30:00-05:00'));
+    assert.equal(startMs, Date.parse('2027-01-11T12:30:00-05:00'));
   });
 
   it('keeps running while no process has it open', (testContext) => {

@@ -92,6 +92,15 @@ describe('sandbox partner', () => {
     assert.equal(getClose(), String(closeCents));
   });
 
+  it('scales a published quote in the bar of its day on a split', () => {
+    const partner = createTestPartner();
+    partner.publishQuote({ symbol: 'INTC', price: '1190' });
+    partner.splitAsset({ symbol: 'INTC', ratio: '10' });
+    partner.advanceClock(DAY_MS);
+    const [{ high, close }] = partner.listDailyBars('INTC', { from: '2027-01-07' }).bars;
+    assert.deepEqual({ high, close }, { high: '119', close: '119' });
+  });
+
   it('ignores a repeated command', () => {
     const partner = createTestPartner();
     const journal = {

@@ -1,7 +1,7 @@
 import { fillTextFields, getElement, renderList, setText, showStatus } from './dom.js';
 
 const REFRESH_INTERVAL_MS = 1000;
-const LIVE_MODE_TEXT = 'Orders fill and transfers complete by themselves, or when you say so.';
+const LIVE_MODE_TEXT = 'Orders fill by themselves, or when you say so here.';
 const MANUAL_MODE_TEXT = 'The clock and prices stand still, and nothing fills until you say so.';
 
 let pendingActionCount = 0;

@@ -92,14 +92,6 @@ export function createPriceSeries(asset, { storedPoints, splitRatios, recordedHi
     };
   }
 
-  /** A frozen price's day lasts until midnight, so that its close is its last published quote. */
-  function getLastFinishedDay(nowMs) {
-    const today = getEpochDay(nowMs);
-    const { day, fraction } = getMarketTime(asset, nowMs);
-    const hasClosed = day === today && fraction === 1 && !findPointByDay(today).isFrozen;
-    return hasClosed ? today : today - 1;
-  }
-
   function listRecordedBars(fromDate) {
     return recordedHistory.listBars(fromDate).map((bar) => ({
       ...bar,
@@ -128,19 +120,15 @@ export function createPriceSeries(asset, { storedPoints, splitRatios, recordedHi
       };
     },
 
-    /** A day on which a price was published has a bar even if the market was closed. */
+    /** A day finishes at midnight. One with a published price has a bar even if nothing traded. */
     listDailyBars(fromDate, nowMs) {
       const publishedPoints = points.slice(1);
-      const lastDay = getLastFinishedDay(nowMs);
+      const today = getEpochDay(nowMs);
       const bars = recordedHistory ? listRecordedBars(fromDate) : [];
-      for (
-        let day = Math.max(parseEpochDay(fromDate), firstSimulatedDay);
-        day <= lastDay;
-        day += 1
-      ) {
+      for (let day = Math.max(parseEpochDay(fromDate), firstSimulatedDay); day < today; day += 1) {
         const prices = publishedPoints
           .filter((point) => point.day === day)
-          .map(({ price }) => price);
+          .map((point) => convertToCurrentUnit(point.price, point));
         if (isTradedOn(asset, day) || prices.length > 0) bars.push(buildBar(day, prices));
       }
       return bars;
