@@ -10,7 +10,10 @@ import { registerKyc } from './kyc/index.js';
 import { registerMarket } from './market/index.js';
 import { registerOrders } from './orders/index.js';
 import { registerPartnerLink } from './partner/index.js';
+import { registerProtection } from './protection/index.js';
+import { registerRetirement } from './retirement/index.js';
 import { registerSchedules } from './schedules/index.js';
+import { registerStatements } from './statements/index.js';
 import { registerTransfers } from './transfers/index.js';
 
 /** Each takes (context, routers), and adds its routes, jobs and event handlers. */
@@ -27,6 +30,9 @@ export const FEATURES = [
   registerTransfers,
   registerSchedules,
   registerLessons,
+  registerProtection,
+  registerRetirement,
+  registerStatements,
   registerActivity,
   registerHistory,
 ];
