@@ -1,4 +1,5 @@
 import { Decimal, roundToCents } from './decimal.js';
+import { COIN_OR_FUND_PROTECTION } from './disclosures.js';
 import { formatCents, formatPercent } from './formatNumber.js';
 
 export const BITCOIN_SYMBOL = 'BTC-USD';
@@ -15,7 +16,8 @@ function describeFundFee({ fundFeePct }) {
 }
 
 /** The rows of the "Coin or ETF?" card, for Bitcoin against the Bitcoin ETF `fund`. */
-export function compareCoinWithFund(fund) {
+export function compareCoinWithFund(fund, { isSipcMember = false } = {}) {
+  const { withSipc, withoutSipc } = COIN_OR_FUND_PROTECTION;
   return [
     {
       topic: 'Trading hours',
@@ -24,10 +26,6 @@ export function compareCoinWithFund(fund) {
     },
     { topic: 'Yearly fund fee on $1,000', coin: 'None', fund: describeFundFee(fund) },
     { topic: 'Withdraw after a sale', coin: 'At once', fund: 'The next business day' },
-    {
-      topic: 'Protection',
-      coin: 'Not FDIC insured. No cover as a security.',
-      fund: 'Not FDIC insured. Held as a security, with no cover for losses.',
-    },
+    { topic: 'Protection', ...(isSipcMember ? withSipc : withoutSipc) },
   ];
 }

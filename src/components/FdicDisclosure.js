@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { FDIC_SHORT_FORM, NOT_FDIC_INSURED } from '../../domain/disclosures.js';
 import { ROUTES } from '../navigation/routes.js';
+import { protectionApi } from '../store/api/protectionApi.js';
 import { Banner } from './Banner.js';
 import { TextButton } from './Button.js';
 import { Icon } from './Icon.js';
@@ -10,6 +11,8 @@ import { Text } from './Text.js';
 
 function useProtectionLink() {
   const navigation = useNavigation();
+  // Loads the list of banks ahead of the tap, so that the link also works offline.
+  protectionApi.endpoints.getProgramme.useQuerySubscription();
   return { label: 'See what is protected', onPress: () => navigation.navigate(ROUTES.protection) };
 }
 

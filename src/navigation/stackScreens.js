@@ -5,6 +5,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { CashScreen } from '../screens/cash/CashScreen.js';
 import { OrderScreen } from '../screens/orders/OrderScreen.js';
 import { OrdersScreen } from '../screens/orders/OrdersScreen.js';
+import { ProtectionScreen } from '../screens/protection/ProtectionScreen.js';
 import { OrderReviewScreen } from '../screens/ticket/OrderReviewScreen.js';
 import { TicketScreen } from '../screens/ticket/TicketScreen.js';
 import { ROUTES } from './routes.js';
@@ -25,5 +26,6 @@ export const INVESTOR_SCREENS = {
   [ROUTES.orderReview]: OrderReviewScreen,
   [ROUTES.orders]: OrdersScreen,
   [ROUTES.position]: PositionScreen,
+  [ROUTES.protection]: ProtectionScreen,
   [ROUTES.ticket]: TicketScreen,
 };

@@ -9,6 +9,7 @@ const CACHED_ENDPOINTS = [
   'getHoldings',
   'getAssets',
   'getOpenOrders',
+  'getProgramme',
   'getWatchlist',
 ];
 

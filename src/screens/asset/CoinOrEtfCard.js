@@ -9,6 +9,7 @@ import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { useGetAssetsQuery } from '../../store/api/marketApi.js';
+import { useGetProgrammeQuery } from '../../store/api/protectionApi.js';
 
 function ColumnPair({ variant, coin, fund }) {
   return (
@@ -26,6 +27,7 @@ function ColumnPair({ variant, coin, fund }) {
 export function CoinOrEtfCard({ asset }) {
   const navigation = useNavigation();
   const { data: assets = [] } = useGetAssetsQuery();
+  const { data: programme } = useGetProgrammeQuery();
   const funds = assets.filter((candidate) => candidate.class === 'crypto_etf');
   const [fundSymbol, setFundSymbol] = useState(asset.symbol);
   const fund = funds.find(({ symbol }) => symbol === fundSymbol) ?? funds[0];
@@ -54,7 +56,7 @@ export function CoinOrEtfCard({ asset }) {
           />
         )}
         <ColumnPair variant="strong" coin="Bitcoin (Coin)" fund={formatAssetLabel(fund)} />
-        {compareCoinWithFund(fund).map((row) => (
+        {compareCoinWithFund(fund, programme).map((row) => (
           <Column
             key={row.topic}
             gap={4}
