@@ -32,3 +32,17 @@ export async function placeLimitBuy(app, investor) {
   await reviewLimitBuy(app);
   return confirmOrder(app, investor);
 }
+
+/** Gives the investor a position in INTC, through the API. */
+export async function buyAndFill(stack, { api, accountId }, { quantity, price }) {
+  const request = {
+    accountId,
+    symbol: 'INTC',
+    side: 'buy',
+    type: 'limit',
+    limitPrice: price,
+    quantity,
+  };
+  const order = await api.post('/orders', request);
+  await stack.sandbox.post(`/orders/${order.id}/fill`, { price });
+}
