@@ -8,12 +8,15 @@ import { registerHoldings } from './holdings/index.js';
 import { registerLessons } from './lessons/index.js';
 import { registerKyc } from './kyc/index.js';
 import { registerMarket } from './market/index.js';
+import { registerMonthEnd } from './monthEnd/index.js';
+import { registerOps } from './ops/index.js';
 import { registerOrders } from './orders/index.js';
 import { registerPartnerLink } from './partner/index.js';
 import { registerProtection } from './protection/index.js';
 import { registerRetirement } from './retirement/index.js';
 import { registerSchedules } from './schedules/index.js';
 import { registerStatements } from './statements/index.js';
+import { registerReconciliation } from './reconciliation/index.js';
 import { registerTransfers } from './transfers/index.js';
 
 /** Each takes (context, routers), and adds its routes, jobs and event handlers. */
@@ -29,6 +32,9 @@ export const FEATURES = [
   registerBankLinks,
   registerTransfers,
   registerSchedules,
+  registerMonthEnd,
+  registerReconciliation,
+  registerOps,
   registerLessons,
   registerProtection,
   registerRetirement,

@@ -1,10 +1,21 @@
+import { getNowIso } from '../clock.js';
+
 /** Inside a write, logs a staff action. `action` is a code such as 'lesson_created'. */
-export function recordStaffAction({ db, clock }, { staffId, action, description }) {
-  db.run(
+export function recordStaffAction(context, { staffId, action, description }) {
+  context.db.run(
     'INSERT INTO staff_actions (staffId, action, description, createdAt) VALUES (?, ?, ?, ?)',
     staffId,
     action,
     description,
-    new Date(clock.now()).toISOString(),
+    getNowIso(context),
+  );
+}
+
+/** One row more than `limit`, newest first. */
+export function listStaffActions({ db }, { cursor, limit }) {
+  return db.all(
+    `SELECT staff_actions.*, email AS staffEmail FROM staff_actions JOIN users ON users.id = staffId
+     WHERE staff_actions.id < :cursor ORDER BY staff_actions.id DESC LIMIT :limit + 1`,
+    { cursor, limit },
   );
 }
