@@ -1,40 +1,81 @@
-import { z } from 'zod';
-import { emailSchema } from '../../domain/schemas.js';
+import { ipKeyGenerator } from 'express-rate-limit';
+import {
+  codeCredentialsSchema,
+  codeRequestSchema,
+  passwordChangeSchema,
+  passwordCredentialsSchema,
+  passwordSetupSchema,
+} from '../../domain/credentials.js';
 import { SECOND_MS } from '../../domain/time.js';
-import { ApiError } from '../http/errors.js';
 import { parseInput } from '../http/validation.js';
-import { verifyPassword } from './passwords.js';
+import { createAttemptLimits } from './attemptLimits.js';
+import { requestCode, resetPassword, signInWithCode, signUp, verifyCode } from './codeSignIn.js';
+import { createHashQueue } from './hashQueue.js';
+import { deleteExpiredCodes } from './oneTimeCodes.js';
+import { changePassword, signInWithPassword } from './passwordSignIn.js';
 import { createSessionGuard } from './sessionGuard.js';
-import { findUser, findUserByEmail, serializeUser } from './users.js';
+import { findUser, serializeUser } from './users.js';
 
-const loginSchema = z.object({
-  email: emailSchema,
-  password: z.string('Enter your password').min(1).max(200),
-});
+/** The parsed body, plus the `clientAddress` that attempt limits count by. */
+function parseAttempt(schema, { body, ip }) {
+  return { ...parseInput(schema, body), clientAddress: ipKeyGenerator(ip) };
+}
 
-export function registerAuth(context, routers) {
-  const { db, sessions, scheduler } = context;
-  const requireSession = createSessionGuard(context);
-
-  routers.public.post('/auth/login', async (request, response) => {
-    const { email, password } = parseInput(loginSchema, request.body);
-    const user = findUserByEmail(context, email);
-    if (!(await verifyPassword(password, user?.passwordHash))) {
-      const message = "That email and password don't match.";
-      throw new ApiError(401, { code: 'invalid_credentials', message });
-    }
-    const token = await db.write(() => sessions.createSession(user.id));
-    response.json({ token, user: serializeUser(user) });
+function addSignInRoutes(context, router) {
+  router.post('/auth/code', async (request, response) => {
+    await requestCode(context, parseAttempt(codeRequestSchema, request));
+    response.status(202).json({});
   });
 
-  routers.public.post('/auth/logout', requireSession, async (request, response) => {
-    await db.write(() => sessions.deleteSession(request.session.tokenHash));
+  router.post('/auth/code/verify', async (request, response) => {
+    response.json(await verifyCode(context, parseAttempt(codeCredentialsSchema, request)));
+  });
+
+  router.post('/auth/signup', async (request, response) => {
+    response.json(await signUp(context, parseAttempt(passwordSetupSchema, request)));
+  });
+
+  router.post('/auth/login', async (request, response) => {
+    const reply =
+      request.body?.code == null
+        ? await signInWithPassword(context, parseAttempt(passwordCredentialsSchema, request))
+        : await signInWithCode(context, parseAttempt(codeCredentialsSchema, request));
+    response.json(reply);
+  });
+
+  router.post('/auth/password/reset', async (request, response) => {
+    response.json(await resetPassword(context, parseAttempt(passwordSetupSchema, request)));
+  });
+}
+
+// These serve investors and staff alike, so they carry their own guard.
+function addSessionRoutes(context, router) {
+  const requireSession = createSessionGuard(context);
+
+  router.post('/auth/password/change', requireSession, async (request, response) => {
+    const attempt = parseAttempt(passwordChangeSchema, request);
+    response.json(await changePassword(context, request.session.userId, attempt));
+  });
+
+  router.post('/auth/logout', requireSession, async (request, response) => {
+    await context.db.write(() => context.sessions.deleteSession(request.session.tokenHash));
     response.status(204).end();
   });
 
-  routers.public.get('/me', requireSession, (request, response) => {
+  router.get('/me', requireSession, (request, response) => {
     response.json(serializeUser(findUser(context, request.session.userId)));
   });
+}
+
+export function registerAuth(serverContext, routers) {
+  const { db, clock, sessions, scheduler } = serverContext;
+  const context = {
+    ...serverContext,
+    attemptLimits: createAttemptLimits(clock),
+    hashQueue: createHashQueue(),
+  };
+  addSignInRoutes(context, routers.public);
+  addSessionRoutes(context, routers.public);
 
   scheduler.addJob({
     name: 'expire-sessions',
@@ -43,6 +84,7 @@ export function registerAuth(context, routers) {
       db.write(() => {
         sessions.saveActivity();
         sessions.deleteExpiredSessions();
+        deleteExpiredCodes(context);
       }),
   });
 }

@@ -1,6 +1,5 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import pLimit from 'p-limit';
 
 // One of OWASP's equivalent scrypt settings. It needs 16 MiB a hash, where N = 2^17 needs 128.
 const SCRYPT_PARAMETERS = { N: 2 ** 14, r: 8, p: 5 };
@@ -8,11 +7,9 @@ const SALT_BYTE_COUNT = 16;
 const KEY_BYTE_COUNT = 32;
 
 const runScrypt = promisify(scrypt);
-// One hash at a time, so that a burst of sign-ins leaves a core for requests.
-const limitConcurrency = pLimit(1);
 
 function deriveKey(password, salt, parameters) {
-  return limitConcurrency(runScrypt, password.normalize('NFKC'), salt, KEY_BYTE_COUNT, parameters);
+  return runScrypt(password.normalize('NFKC'), salt, KEY_BYTE_COUNT, parameters);
 }
 
 function encodeHash(salt, key) {

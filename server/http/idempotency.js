@@ -3,13 +3,16 @@ import { ApiError } from './errors.js';
 
 const MAX_KEY_LENGTH = 200;
 
-export function readIdempotencyKey(request) {
-  const key = request.get('Idempotency-Key');
+function requireValidKey(key) {
   if (key && key.length <= MAX_KEY_LENGTH) return key;
   throw new ApiError(400, {
     code: 'idempotency_key_required',
     message: `Send an Idempotency-Key header of at most ${MAX_KEY_LENGTH} characters.`,
   });
+}
+
+export function readIdempotencyKey(request) {
+  return requireValidKey(request.get('Idempotency-Key'));
 }
 
 export function findIdempotencyRecord({ db }, userId, key) {
@@ -43,4 +46,13 @@ export function createRecordOnce(context, { userId, key, input, createRecord, fi
     record.id,
   );
   return record;
+}
+
+/** Inside a write, makes `key` unusable, so that a discarded request is refused if it arrives late. */
+export function revokeIdempotencyKey(context, userId, key) {
+  if (findIdempotencyRecord(context, userId, requireValidKey(key))?.recordId) {
+    const message = 'This request has already gone through.';
+    throw new ApiError(409, { code: 'already_submitted', message });
+  }
+  context.db.run("INSERT OR IGNORE INTO idempotency_records VALUES (?, ?, '', '')", userId, key);
 }

@@ -6,6 +6,7 @@ import {
   createRecordOnce,
   findIdempotencyRecord,
   readIdempotencyKey,
+  revokeIdempotencyKey,
 } from '../http/idempotency.js';
 import { createPage, pageQuerySchema } from '../http/paging.js';
 import { parseInput } from '../http/validation.js';
@@ -49,6 +50,11 @@ export function registerTransfers(context, { investor: router }) {
     const record = findIdempotencyRecord(context, session.userId, params.key);
     const transfer = requireFound(record && findTransfer(context, record.recordId), 'transfer');
     response.json(serializeTransfer(context, transfer));
+  });
+
+  router.delete('/transfer-submissions/:key', async ({ session, params }, response) => {
+    await context.db.write(() => revokeIdempotencyKey(context, session.userId, params.key));
+    response.status(204).end();
   });
 
   router.get('/ira-contributions', requireApprovedIdentity, ({ session }, response) => {

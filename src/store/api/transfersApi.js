@@ -28,6 +28,10 @@ export const transfersApi = api.injectEndpoints({
       query: ({ kind, key }) => `/${kind}-submissions/${key}`,
       providesTags: ['Transfers'],
     }),
+    revokeSubmission: build.mutation({
+      query: (key) => ({ url: `/transfer-submissions/${key}`, method: 'DELETE' }),
+      invalidatesTags: ['Transfers'],
+    }),
     createTransfer: build.mutation({
       query: createIdempotentPost('/transfers'),
       invalidatesTags: ['Transfers', 'Balances'],
@@ -57,6 +61,7 @@ export const {
   useGetIraContributionsQuery,
   useGetTransfersInfiniteQuery,
   useGetSubmittedTransferQuery,
+  useRevokeSubmissionMutation,
   useCreateTransferMutation,
   useCreateScheduleMutation,
   useUpdateScheduleMutation,
