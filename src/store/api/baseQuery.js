@@ -42,9 +42,9 @@ export async function sendApiRequest(args, queryApi) {
   const request = typeof args === 'string' ? { url: args } : args;
   const { token } = getState().session;
   const headers = {
-    ...request.headers,
     Authorization: token ? `Bearer ${token}` : undefined,
     'X-Background': type === 'query' ? '1' : undefined,
+    ...request.headers,
   };
   const url = `${extra.services.apiUrl}/api${request.url}`;
   const result = await sendWithTimeout({ ...request, url, headers }, queryApi);
