@@ -1,8 +1,10 @@
 import { registerAccounts } from './accounts/index.js';
 import { registerActivity } from './activity/index.js';
+import { registerAlerts } from './alerts/index.js';
 import { registerAuth } from './auth/index.js';
 import { registerBankLinks } from './bankLinks/index.js';
 import { registerCorporateActions } from './corporateActions/index.js';
+import { registerDashboard } from './dashboard/index.js';
 import { registerHistory } from './history/index.js';
 import { registerHoldings } from './holdings/index.js';
 import { registerLessons } from './lessons/index.js';
@@ -10,6 +12,7 @@ import { registerKyc } from './kyc/index.js';
 import { registerMarket } from './market/index.js';
 import { registerMonthEnd } from './monthEnd/index.js';
 import { registerOps } from './ops/index.js';
+import { registerNotices } from './notices/index.js';
 import { registerOrders } from './orders/index.js';
 import { registerPartnerLink } from './partner/index.js';
 import { registerProtection } from './protection/index.js';
@@ -27,6 +30,9 @@ export const FEATURES = [
   registerAccounts,
   registerPartnerLink,
   registerHoldings,
+  registerDashboard,
+  registerAlerts,
+  registerNotices,
   registerCorporateActions,
   registerKyc,
   registerBankLinks,

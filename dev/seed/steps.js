@@ -1,3 +1,4 @@
+import { NOTICE_STEPS } from './notices.js';
 import { PORTFOLIO_STEPS } from './portfolio.js';
 
 /**
@@ -8,4 +9,6 @@ import { PORTFOLIO_STEPS } from './portfolio.js';
 export const SEED_STEPS = [
   // One line for each feature.
   ...PORTFOLIO_STEPS,
+  // Last, so that it follows every step that creates a notice.
+  ...NOTICE_STEPS,
 ];

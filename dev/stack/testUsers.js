@@ -6,6 +6,7 @@ import { hashPassword } from '../../server/auth/passwords.js';
 import { createUser } from '../../server/auth/users.js';
 import { getNowIso } from '../../server/clock.js';
 import { createId } from '../../server/db/ids.js';
+import { registerDevice } from '../../server/notices/devices.js';
 import { createTransfer } from '../../server/transfers/createTransfer.js';
 import { getInstitutionName } from '../partner/banks.js';
 import { exchangeWithPartner } from './sync.js';
@@ -37,6 +38,7 @@ function insertApprovedInvestor(context, userId, profile) {
      VALUES (:bankLinkId, :userId, :institutionName, :last4, 'verified', :now)`,
     { ...BANK, bankLinkId, userId, now },
   );
+  registerDevice(context, userId, { token: createId(), platform: 'ios' });
   const accountId = openAccount(context, userId, 'individual').id;
   return { userId, accountId, bankLinkId, token: context.sessions.createSession(userId) };
 }
