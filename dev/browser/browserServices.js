@@ -1,5 +1,7 @@
 // Stand-ins for the phone's services, as src/services/services.js describes them.
 import { CssGradient } from '../../ops/CssGradient.js';
+import { createLocalPushService } from './localPush.js';
+import { notificationCenter } from './notificationCenter.js';
 
 function createLocalStorage(keyPrefix) {
   return {
@@ -38,6 +40,8 @@ export function createBrowserServices() {
     connectivity,
     crashReporter: consoleCrashReporter,
     deviceInfo: { getPlatform: () => 'web' },
+    createPushService: createLocalPushService,
+    notificationCenter,
     shareFile: downloadFile,
     Gradient: CssGradient,
   };

@@ -8,6 +8,7 @@ import { accountsApi } from '../store/api/accountsApi.js';
 import { marketApi } from '../store/api/marketApi.js';
 import { ordersApi } from '../store/api/ordersApi.js';
 import { lockIfIdle } from '../store/sessionThunks.js';
+import { PushEffects } from './PushEffects.js';
 
 const IDLE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 const ONLINE_POLL_INTERVAL_MS = 30 * SECOND_MS;
@@ -54,5 +55,5 @@ export function SessionEffects() {
   useIdleLock(isAppActive);
   useLiveConnection(isAppActive && isOnline);
   useCoreQueries(isOnline);
-  return null;
+  return <PushEffects />;
 }

@@ -1,8 +1,12 @@
 import { ActivityScreen } from '../screens/activity/ActivityScreen.js';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen.js';
+import { NewAlertScreen } from '../screens/alerts/NewAlertScreen.js';
 import { AssetScreen } from '../screens/asset/AssetScreen.js';
 import { PositionScreen } from '../screens/asset/PositionScreen.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
 import { CashScreen } from '../screens/cash/CashScreen.js';
+import { InboxScreen } from '../screens/inbox/InboxScreen.js';
+import { NotificationSettingsScreen } from '../screens/inbox/NotificationSettingsScreen.js';
 import { OrderScreen } from '../screens/orders/OrderScreen.js';
 import { OrdersScreen } from '../screens/orders/OrdersScreen.js';
 import { ProtectionScreen } from '../screens/protection/ProtectionScreen.js';
@@ -20,8 +24,12 @@ export const SIGNED_OUT_SCREENS = {
 export const INVESTOR_SCREENS = {
   [ROUTES.tabs]: TabNavigator,
   [ROUTES.activity]: ActivityScreen,
+  [ROUTES.alerts]: AlertsScreen,
   [ROUTES.asset]: AssetScreen,
   [ROUTES.cash]: CashScreen,
+  [ROUTES.inbox]: InboxScreen,
+  [ROUTES.newAlert]: NewAlertScreen,
+  [ROUTES.notificationSettings]: NotificationSettingsScreen,
   [ROUTES.order]: OrderScreen,
   [ROUTES.orderReview]: OrderReviewScreen,
   [ROUTES.orders]: OrdersScreen,

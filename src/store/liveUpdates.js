@@ -41,6 +41,8 @@ export function subscribeToLiveUpdates(liveConnection, { dispatch }) {
     schedule: () => dispatch(api.util.invalidateTags(['Transfers'])),
     bankLink: () => dispatch(api.util.invalidateTags(['Transfers'])),
     kyc: () => dispatch(api.util.invalidateTags(['Profile'])),
+    alerts: () => dispatch(api.util.invalidateTags(['Alerts'])),
+    inbox: () => dispatch(api.util.invalidateTags(['Notices'])),
     split: () => dispatch(refetchAllQueries()),
   };
 

@@ -1,4 +1,6 @@
+import { toIsoTime } from '../../domain/time.js';
 import { api } from './api/api.js';
+import { selectClockOffsetMs, serverTimeReceived } from './connectionSlice.js';
 import { quotesReceived, selectQuotesBySymbol } from './quotesSlice.js';
 
 const CACHE_KEY = 'offline-cache.v1';
@@ -11,6 +13,10 @@ const CACHED_ENDPOINTS = [
   'getOpenOrders',
   'getProgramme',
   'getWatchlist',
+  'getCashBreakdown',
+  'getDashboard',
+  'getPortfolioChart',
+  'getAlerts',
 ];
 
 export function saveOfflineCache({ cacheStorage }, state) {
@@ -22,7 +28,8 @@ export function saveOfflineCache({ cacheStorage }, state) {
       value: data,
     }));
   const quotes = Object.values(selectQuotesBySymbol(state));
-  const cache = { userId: state.session.user.id, queries, quotes };
+  const clockOffsetMs = selectClockOffsetMs(state);
+  const cache = { userId: state.session.user.id, queries, quotes, clockOffsetMs };
   return cacheStorage.setItem(CACHE_KEY, JSON.stringify(cache));
 }
 
@@ -36,5 +43,6 @@ export function restoreOfflineCache(userId) {
     if (cache?.userId !== userId) return;
     dispatch(api.util.upsertQueryEntries(cache.queries));
     dispatch(quotesReceived(cache.quotes));
+    dispatch(serverTimeReceived(toIsoTime(Date.now() + cache.clockOffsetMs)));
   };
 }

@@ -33,6 +33,7 @@ export function addPersistenceListeners(startListening, services) {
       await Promise.all([
         services.secureStorage.removeItem(SESSION_KEY),
         clearOfflineCache(services),
+        services.notificationCenter.clearAll(),
       ]);
     },
   });

@@ -1,59 +1,83 @@
-import { ACCOUNT_LABELS } from '../../../domain/accounts.js';
-import { DetailRow } from '../../components/DetailRow.js';
-import { FdicNote } from '../../components/FdicDisclosure.js';
-import { HoldingRow } from '../../components/HoldingRow.js';
-import { Card } from '../../components/Layout.js';
-import { ListRow } from '../../components/ListRow.js';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/Button.js';
+import { Column } from '../../components/Layout.js';
+import { Logo } from '../../components/Logo.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
-import { Section } from '../../components/Section.js';
-import { useAccounts } from '../../hooks/useAccounts.js';
-import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
-import { useOpenCash } from '../../hooks/useOpenCash.js';
+import { Skeleton, SkeletonRows } from '../../components/Skeleton.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES } from '../../navigation/routes.js';
-import { useGetHoldingsQuery } from '../../store/api/accountsApi.js';
+import { InboxButton } from '../inbox/InboxButton.js';
 import { UnansweredOrderBanner } from '../ticket/UnansweredOrderBanner.js';
+import { CashCard } from './CashCard.js';
+import { HoldingsByAccount } from './HoldingsByAccount.js';
+import { InsightCard } from './InsightCard.js';
+import { CHART_HEIGHT, PortfolioOverview } from './PortfolioOverview.js';
+import { PricesAsOf } from './PricesAsOf.js';
+import { Shortcuts } from './Shortcuts.js';
+import { StartCard } from './StartCard.js';
+import { useDashboardQuery } from './useDashboardQuery.js';
+
+function DashboardSkeleton() {
+  return (
+    <Column gap={10}>
+      <Skeleton width={90} />
+      <Skeleton width={180} height={34} />
+      <Skeleton height={CHART_HEIGHT} />
+      <SkeletonRows />
+    </Column>
+  );
+}
+
+function Dashboard({ dashboard, holdings }) {
+  const isOnline = useIsOnline();
+  const { positions, insights, cashAvailableCents } = dashboard;
+  return (
+    <>
+      {!isOnline && <PricesAsOf positions={positions} />}
+      <PortfolioOverview dashboard={dashboard} />
+      {positions.length === 0 && <StartCard cashAvailableCents={cashAvailableCents} />}
+      <Shortcuts />
+      <CashCard dashboard={dashboard} />
+      {insights.length > 0 && (
+        <Column gap={8}>
+          {insights.map((insight) => (
+            <InsightCard key={insight.kind} insight={insight} />
+          ))}
+        </Column>
+      )}
+      <HoldingsByAccount holdings={holdings} />
+      {isOnline && <PricesAsOf positions={positions} />}
+    </>
+  );
+}
 
 export function DashboardScreen({ navigation }) {
-  const { query, selectedAccount } = useAccounts();
-  const holdingsQuery = useGetHoldingsQuery();
-  const { formatBalance } = useBalanceFormat();
-  const openCash = useOpenCash();
+  const query = useDashboardQuery();
+  const logo = (
+    <View style={styles.logo}>
+      <Logo />
+    </View>
+  );
+  const actions = (
+    <>
+      <IconButton
+        icon="magnify"
+        label="Search"
+        onPress={() => navigation.navigate(ROUTES.discover)}
+      />
+      <InboxButton />
+    </>
+  );
+
   return (
-    <Screen title="Truepenny" isRefreshable>
+    <Screen title="Truepenny" leading={logo} actions={actions} isRefreshable>
       <UnansweredOrderBanner />
-      <QueryView query={query}>
-        {() => (
-          <Card>
-            <DetailRow
-              label={`Cash available, ${ACCOUNT_LABELS[selectedAccount.type]}`}
-              value={formatBalance(selectedAccount.cashAvailableCents)}
-              isTotal
-              onPress={() => openCash(selectedAccount.id)}
-            />
-            <FdicNote />
-          </Card>
-        )}
+      <QueryView query={query} skeleton={<DashboardSkeleton />}>
+        {(data) => <Dashboard {...data} />}
       </QueryView>
-      <ListRow
-        icon="clipboard-text-outline"
-        title="Orders"
-        onPress={() => navigation.navigate(ROUTES.orders)}
-      />
-      <ListRow
-        icon="history"
-        title="Activity"
-        onPress={() => navigation.navigate(ROUTES.activity)}
-      />
-      <Section title="Holdings" gap={0}>
-        <QueryView query={holdingsQuery}>
-          {(holdings) =>
-            holdings.map((holding) => (
-              <HoldingRow key={holding.accountId + holding.symbol} holding={holding} />
-            ))
-          }
-        </QueryView>
-      </Section>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ logo: { marginRight: 8 } });

@@ -1,0 +1,71 @@
+import { useController, useWatch } from 'react-hook-form';
+import { alertFormSchema, isPricePastLevel } from '../../../domain/alerts.js';
+import { NOT_ADVICE } from '../../../domain/disclosures.js';
+import { formatPrice } from '../../../domain/formatNumber.js';
+import { Banner } from '../../components/Banner.js';
+import { SelectField } from '../../components/SelectField.js';
+import { Text } from '../../components/Text.js';
+import { FormTextField } from '../../components/TextField.js';
+import { useQuote } from '../../hooks/useQuote.js';
+
+const KIND_OPTIONS = [
+  { value: 'price_above', label: 'Price rises above', icon: 'trending-up' },
+  { value: 'price_below', label: 'Price falls below', icon: 'trending-down' },
+  { value: 'day_move_pct', label: 'Price moves in a day', icon: 'percent-outline' },
+  { value: 'signal_change', label: 'Meter signal changes', icon: 'gauge' },
+];
+const PRICE_FIELD = {
+  label: 'Price in dollars',
+  hint: 'You hear once when the price crosses this, then not for 24 hours unless it crosses again.',
+};
+const THRESHOLD_FIELDS = {
+  price_above: PRICE_FIELD,
+  price_below: PRICE_FIELD,
+  day_move_pct: {
+    label: 'Move in percent',
+    hint: 'Up or down from the last close. You hear at most once a day.',
+  },
+};
+
+function AlreadyPastWarning({ control, symbol }) {
+  const quote = useQuote(symbol);
+  const { data: alert } = alertFormSchema.safeParse(useWatch({ control }));
+  if (!alert || !quote || !isPricePastLevel(alert, quote.price)) return null;
+  const side = alert.kind === 'price_above' ? 'above' : 'below';
+  return (
+    <Banner
+      tone="warning"
+      message={`The price is already ${side} ${formatPrice(alert.threshold)}. You'll hear only after it comes back and crosses again.`}
+    />
+  );
+}
+
+export function AlertFields({ form: { control, resetField }, symbol }) {
+  const { field: kindField } = useController({ control, name: 'kind' });
+  const thresholdField = THRESHOLD_FIELDS[kindField.value];
+
+  function changeKind(kind) {
+    // A number typed as dollars must not be read as a percent.
+    if (THRESHOLD_FIELDS[kind] !== thresholdField) resetField('threshold');
+    kindField.onChange(kind);
+  }
+
+  return (
+    <>
+      <SelectField
+        label="Alert me when"
+        options={KIND_OPTIONS}
+        value={kindField.value}
+        onChange={changeKind}
+      />
+      {thresholdField ? (
+        <FormTextField control={control} name="threshold" inputMode="decimal" {...thresholdField} />
+      ) : (
+        <Text color="secondary">
+          You hear each time the meter moves between Buy, Hold and Sell. {NOT_ADVICE}
+        </Text>
+      )}
+      <AlreadyPastWarning control={control} symbol={symbol} />
+    </>
+  );
+}
