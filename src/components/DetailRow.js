@@ -40,6 +40,6 @@ export function DetailRow({ label, value, valueColor, isTotal, onPress }) {
 const styles = StyleSheet.create({
   row: { minHeight: 22 },
   // The negative margin keeps the rhythm of the plain rows around a 44-high target.
-  touchable: { marginVertical: -11, zIndex: 1 },
+  touchable: { paddingVertical: 11, marginVertical: -11, zIndex: 1 },
   value: { maxWidth: '68%' },
 });
