@@ -76,6 +76,22 @@ describe('sandbox controls', () => {
     }
   });
 
+  it('records a push only for a user with a device token', async (testContext) => {
+    const { sandbox, context, createInvestor } = await startStackForTest(testContext);
+    const { userId, email } = await createInvestor();
+    await context.push.sendNotice({ userId, deviceTokens: [], notice: { title: 'Skipped' } });
+    await context.push.sendNotice({
+      userId,
+      deviceTokens: ['phone'],
+      notice: { title: 'Recorded' },
+    });
+    const { items } = await sandbox.get(`/pushes?email=${email}`);
+    assert.deepEqual(
+      items.map(({ title }) => title),
+      ['Recorded'],
+    );
+  });
+
   it('lists mail that the server is still sending', async (testContext) => {
     const { sandbox, context } = await startStackForTest(testContext);
     context.mailer.sendMail({ to: 'ada@example.com', subject: 'Your code', text: '123456' });

@@ -1,10 +1,12 @@
 @font-face {
   font-family: Inter;
+  font-display: swap;
   src: url('/sandbox/fonts/Inter-Regular.ttf');
 }
 
 @font-face {
   font-family: Inter;
+  font-display: swap;
   font-weight: 600;
   src: url('/sandbox/fonts/Inter-SemiBold.ttf');
 }
