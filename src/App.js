@@ -3,6 +3,7 @@ import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
+import { ErrorBoundary } from './components/ErrorBoundary.js';
 import { ToastProvider } from './components/Toast.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 import { createLiveConnection } from './services/liveConnection.js';
@@ -29,9 +30,11 @@ function AppSurface() {
       onStartShouldSetResponderCapture={handleTouchCapture}
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <ToastProvider>
-        <RootNavigator />
-      </ToastProvider>
+      <ErrorBoundary>
+        <ToastProvider>
+          <RootNavigator />
+        </ToastProvider>
+      </ErrorBoundary>
     </View>
   );
 }
