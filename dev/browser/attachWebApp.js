@@ -4,7 +4,7 @@ import { build, createServer, mergeConfig } from 'vite';
 import { createWebBuildConfig } from '../../ops/webBuildConfig.js';
 
 const PROJECT_DIRECTORY = fileURLToPath(new URL('../../', import.meta.url));
-const PAGE_FILES = { '/': 'dev/browser/index.html' };
+const PAGE_FILES = { '/': 'dev/browser/index.html', '/ops': 'ops/index.html' };
 
 function routeToPageFile(request, _response, next) {
   const pageFile = PAGE_FILES[request.path.replace(/(.)\/$/, '$1')];
