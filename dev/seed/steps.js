@@ -1,4 +1,5 @@
 import { NOTICE_STEPS } from './notices.js';
+import { OPERATIONS_STEPS } from './operations.js';
 import { PORTFOLIO_STEPS } from './portfolio.js';
 
 /**
@@ -9,6 +10,7 @@ import { PORTFOLIO_STEPS } from './portfolio.js';
 export const SEED_STEPS = [
   // One line for each feature.
   ...PORTFOLIO_STEPS,
+  ...OPERATIONS_STEPS,
   // Last, so that it follows every step that creates a notice.
   ...NOTICE_STEPS,
 ];
