@@ -44,9 +44,9 @@ async function requestPartnerReview(context, { userId, staffId }) {
   });
 }
 
-async function allowResubmission(context, { userId, staffId }) {
-  const { db, mailer, logger } = context;
-  const email = await db.write(() => {
+function allowResubmission(context, { userId, staffId }) {
+  const { db } = context;
+  return db.write(() => {
     requireKycCase(context, userId, ['rejected']);
     const user = db.get(
       "UPDATE users SET kycState = 'none', kycReason = NULL, kycUpdatedAt = ? WHERE id = ? RETURNING *",
@@ -57,12 +57,7 @@ async function allowResubmission(context, { userId, staffId }) {
     publishToUser(context, userId, 'kyc', () => serializeKycStatus(context, user));
     const description = `Let ${user.email} resubmit their identity details`;
     recordStaffAction(context, { staffId, action: 'kyc_reopened', description });
-    return user.email;
   });
-  // A rejected user may never open the app again, so they are told by mail too.
-  mailer
-    .sendMail({ to: email, subject: RESUBMISSION_NOTICE.title, text: RESUBMISSION_NOTICE.body })
-    .catch((error) => logger.error({ err: error, userId }, 'Resubmission mail failed'));
 }
 
 export function addKycQueueRoutes(context, router) {

@@ -1,14 +1,23 @@
+import { createUser } from '../../server/auth/users.js';
 import { startTestStack } from './testStack.js';
 
-/** A test stack on April 1, 2027, a 30-day month, with a staff client and steps for Ops tests. */
-export async function startOpsStack(testContext, options) {
-  const stack = await startTestStack({
-    now: '2027-04-01T15:00:00.000Z',
-    symbols: ['INTC'],
-    historyYears: 0,
-    ...options,
-  });
-  testContext.after(stack.stop);
+/** April has 30 days. */
+export const APRIL_STACK_OPTIONS = {
+  now: '2027-04-01T15:00:00.000Z',
+  symbols: ['INTC'],
+  historyYears: 0,
+};
+
+const IDENTITY = {
+  legalName: 'Priya Raman',
+  dob: '1987-09-23',
+  address: { line1: '48 Linden Street', city: 'Columbus', state: 'OH', postalCode: '43215' },
+  employment: 'employed',
+  riskTolerance: 'medium',
+};
+
+/** A staff client for `stack`, and the steps that Ops tests share. */
+export async function createOpsSteps(stack) {
   const { sandbox } = stack;
   const staff = await stack.createStaff();
 
@@ -35,11 +44,38 @@ export async function startOpsStack(testContext, options) {
     return staff.api.get(`/ops/runs/${id}`);
   }
 
+  /** A new user who has submitted the identity form with `ssn`. */
+  async function createApplicant(ssn) {
+    const { context } = stack;
+    const email = `${ssn}@truepenny.example`;
+    const { id } = await context.db.write(() => createUser(context, { email, passwordHash: '' }));
+    const api = stack.createClient(
+      await context.db.write(() => context.sessions.createSession(id)),
+    );
+    await api.post('/kyc', { ...IDENTITY, ssn });
+    return { userId: id, email, api };
+  }
+
+  /** An investor with $100, whose limit buy of 2 at $30 the partner has filled at $31. */
+  async function createFillPastLimit() {
+    const investor = await stack.createInvestor({ cashCents: 100_00 });
+    const order = await placeBuy(investor, '2', '30');
+    await sandbox.post(`/orders/${order.id}/fill`, { price: '31' });
+    return investor;
+  }
+
   return {
     ...{ stack, sandbox, staff, placeBuy, buyShares, completeDeposit, postRun },
+    ...{ createApplicant, createFillPastLimit },
     /** `localTime` is in New York's summer time. */
     moveClock: (localTime) => sandbox.post('/clock', { now: `${localTime}:00-04:00` }),
   };
+}
+
+export async function startOpsStack(testContext) {
+  const stack = await startTestStack(APRIL_STACK_OPTIONS);
+  testContext.after(stack.stop);
+  return createOpsSteps(stack);
 }
 
 export async function getAccount({ api, accountId }) {
