@@ -1,7 +1,7 @@
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../theme/theme.js';
 
-const CENT_SIGN_PATH = 'M63 39.5A17 17 0 1 0 63 60.5M50 23V33M50 67V77';
+export const CENT_SIGN_PATH = 'M63 39.5A17 17 0 1 0 63 60.5M50 23V33M50 67V77';
 
 export function Logo({ size = 30 }) {
   const { colors } = useTheme();

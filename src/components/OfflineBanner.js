@@ -1,9 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useIsOnline } from '../hooks/useIsOnline.js';
+import { selectKycState } from '../store/sessionSlice.js';
 import { GUTTER } from '../theme/metrics.js';
 import { Banner } from './Banner.js';
 
 export function OfflineBanner() {
+  const hasAccounts = useSelector(selectKycState) === 'approved';
   if (useIsOnline()) return null;
   return (
     <View style={styles.container}>
@@ -11,7 +14,11 @@ export function OfflineBanner() {
         tone="warning"
         icon="cloud-off-outline"
         title="You're offline"
-        message="Showing saved data. Trades, transfers and new alerts are paused."
+        message={
+          hasAccounts
+            ? 'Showing saved data. Trades, transfers and new alerts are paused.'
+            : 'Check your connection, then try again.'
+        }
       />
     </View>
   );

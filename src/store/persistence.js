@@ -2,7 +2,13 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { api } from './api/api.js';
 import { clearOfflineCache, saveOfflineCache } from './offlineCache.js';
 import { preferencesChanged } from './preferencesSlice.js';
-import { activityRecorded, kycStateChanged, sessionEnded, sessionStarted } from './sessionSlice.js';
+import {
+  activityRecorded,
+  kycStateChanged,
+  sessionEnded,
+  sessionStarted,
+  tokenRotationEnded,
+} from './sessionSlice.js';
 
 export const SESSION_KEY = 'session';
 export const PREFERENCES_KEY = 'preferences';
@@ -17,7 +23,7 @@ export function addPersistenceListeners(startListening, services) {
   });
 
   startListening({
-    matcher: isAnyOf(sessionStarted, activityRecorded, kycStateChanged),
+    matcher: isAnyOf(sessionStarted, activityRecorded, kycStateChanged, tokenRotationEnded),
     async effect(_action, { getState }) {
       const { session } = getState();
       if (session.token) await services.secureStorage.setItem(SESSION_KEY, JSON.stringify(session));

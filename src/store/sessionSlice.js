@@ -21,15 +21,30 @@ export const sessionSlice = createSlice({
     kycStateChanged(state, { payload: kycState }) {
       if (state.user) state.user.kycState = kycState;
     },
+    /** A password change revokes the token before its reply brings a new one, so 401s are expected. */
+    tokenRotationStarted(state) {
+      state.isRotatingToken = true;
+    },
+    tokenRotationEnded(state, { payload: newToken }) {
+      state.isRotatingToken = false;
+      if (state.token && newToken) state.token = newToken;
+    },
   },
   selectors: {
     selectSessionStatus: (state) => state.status,
     selectSessionUser: (state) => state.user,
+    selectKycState: (state) => state.user?.kycState,
     selectSessionEndReason: (state) => state.endReason,
   },
 });
 
-export const { sessionStarted, sessionEnded, activityRecorded, kycStateChanged } =
-  sessionSlice.actions;
-export const { selectSessionStatus, selectSessionUser, selectSessionEndReason } =
+export const {
+  sessionStarted,
+  sessionEnded,
+  activityRecorded,
+  kycStateChanged,
+  tokenRotationStarted,
+  tokenRotationEnded,
+} = sessionSlice.actions;
+export const { selectSessionStatus, selectSessionUser, selectKycState, selectSessionEndReason } =
   sessionSlice.selectors;

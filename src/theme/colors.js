@@ -7,6 +7,8 @@ const SHARED_COLORS = {
   accentGraphic: '#D1AA67',
   neutralGraphic: '#8E929B',
   onAccentGraphic: '#171A20',
+  coinHighlight: '#F3DFB2',
+  coinShade: '#9C7534',
   transparent: 'transparent',
 };
 

@@ -57,7 +57,8 @@ export async function sendApiRequest(args, queryApi) {
 
   const error = describeFailure(result);
   extra.services.crashReporter.recordFailedCall({ endpoint, status: error.status ?? error.code });
-  const isCurrentSession = token !== null && token === getState().session.token;
+  const { session } = getState();
+  const isCurrentSession = token !== null && token === session.token && !session.isRotatingToken;
   if (error.status === 401 && isCurrentSession) dispatch(sessionEnded('expired'));
   return { error };
 }
