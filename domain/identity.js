@@ -65,3 +65,13 @@ export function checkAdult(dob, nowMs) {
       : `You must be ${MINIMUM_AGE} or older to open an account`;
   return { code: 'underage', message, field: 'dob' };
 }
+
+/** kycRequestSchema with the age check as an error of the dob field. */
+export function createIdentityFormSchema(nowMs) {
+  return kycRequestSchema.extend({
+    dob: birthDateSchema.superRefine((dob, context) => {
+      const refusal = checkAdult(dob, nowMs);
+      if (refusal) context.addIssue(refusal.message);
+    }),
+  });
+}

@@ -1,6 +1,7 @@
 import { NOTICE_STEPS } from './notices.js';
 import { OPERATIONS_STEPS } from './operations.js';
 import { PORTFOLIO_STEPS } from './portfolio.js';
+import { SCHEDULE_STEPS } from './schedules.js';
 
 /**
  * A step is { when, run }. `when` comes from seedTimes.js: atStart, daysAgo(n) or atEachMonthStart.
@@ -10,6 +11,7 @@ import { PORTFOLIO_STEPS } from './portfolio.js';
 export const SEED_STEPS = [
   // One line for each feature.
   ...PORTFOLIO_STEPS,
+  ...SCHEDULE_STEPS,
   ...OPERATIONS_STEPS,
   // Last, so that it follows every step that creates a notice.
   ...NOTICE_STEPS,

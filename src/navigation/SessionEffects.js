@@ -5,8 +5,10 @@ import { useIsAppActive } from '../hooks/useIsAppActive.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
 import { useServices } from '../services/services.js';
 import { accountsApi } from '../store/api/accountsApi.js';
+import { useGetKycStatusQuery } from '../store/api/kycApi.js';
 import { marketApi } from '../store/api/marketApi.js';
 import { ordersApi } from '../store/api/ordersApi.js';
+import { kycStateChanged, selectKycState } from '../store/sessionSlice.js';
 import { lockIfIdle } from '../store/sessionThunks.js';
 import { PushEffects } from './PushEffects.js';
 
@@ -35,15 +37,26 @@ function useLiveConnection(shouldConnect) {
   }, [liveConnection, token, shouldConnect]);
 }
 
+// The session's stored kycState chooses the stack, so a cold start needs no server.
+function useKycStateSync() {
+  const dispatch = useDispatch();
+  const kycState = useGetKycStatusQuery().currentData?.kycState;
+  useEffect(() => {
+    if (kycState) dispatch(kycStateChanged(kycState));
+  }, [dispatch, kycState]);
+}
+
 // These subscriptions keep the offline cache's data loaded whichever screen is open.
 function useCoreQueries(isOnline) {
+  const isApproved = useSelector(selectKycState) === 'approved';
   marketApi.endpoints.getMarket.useQuerySubscription(undefined, {
     pollingInterval: isOnline ? ONLINE_POLL_INTERVAL_MS : OFFLINE_POLL_INTERVAL_MS,
   });
   marketApi.endpoints.getAssets.useQuerySubscription();
   marketApi.endpoints.loadQuotes.useQuerySubscription();
   marketApi.endpoints.getWatchlist.useQuerySubscription();
-  accountsApi.endpoints.getAccounts.useQuerySubscription();
+  // Skipped until approval, so that no screen ever finds an empty list of accounts in the cache.
+  accountsApi.endpoints.getAccounts.useQuerySubscription(undefined, { skip: !isApproved });
   accountsApi.endpoints.getHoldings.useQuerySubscription();
   ordersApi.endpoints.getOpenOrders.useQuerySubscription();
 }
@@ -54,6 +67,7 @@ export function SessionEffects() {
   const isOnline = useIsOnline();
   useIdleLock(isAppActive);
   useLiveConnection(isAppActive && isOnline);
+  useKycStateSync();
   useCoreQueries(isOnline);
   return <PushEffects />;
 }

@@ -1,7 +1,14 @@
+import { CommonActions } from '@react-navigation/native';
+
 /** Route names. A comment gives the parameters of a route that takes any. */
 export const ROUTES = {
   welcome: 'Welcome',
   signIn: 'SignIn',
+  signUp: 'SignUp',
+  forgotPassword: 'ForgotPassword', // { email }
+  verifyEmail: 'VerifyEmail', // { email, isPasswordReset }
+  identity: 'Identity',
+  identityStatus: 'IdentityStatus',
 
   tabs: 'Tabs',
   dashboard: 'Dashboard',
@@ -21,6 +28,9 @@ export const ROUTES = {
 
   transfers: 'Transfers',
   newTransfer: 'NewTransfer', // { direction, accountId?, amountCents?, frequency? }
+  transferReview: 'TransferReview', // { kind, request }
+  editSchedule: 'EditSchedule', // { schedule }
+  linkBank: 'LinkBank',
 
   alerts: 'Alerts',
   newAlert: 'NewAlert', // { symbol? }
@@ -36,4 +46,12 @@ export const ROUTES = {
 /** Closes the stacked screens and shows a tab. */
 export function openTab(navigation, tabRoute) {
   navigation.popTo(ROUTES.tabs, { screen: tabRoute });
+}
+
+/** Closes a finished flow's screens, wherever they are in the stack, without a discard prompt. */
+export function removeRoutes(navigation, routeNames) {
+  navigation.dispatch((state) => {
+    const routes = state.routes.filter(({ name }) => !routeNames.includes(name));
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+  });
 }

@@ -3,23 +3,44 @@ import { AlertsScreen } from '../screens/alerts/AlertsScreen.js';
 import { NewAlertScreen } from '../screens/alerts/NewAlertScreen.js';
 import { AssetScreen } from '../screens/asset/AssetScreen.js';
 import { PositionScreen } from '../screens/asset/PositionScreen.js';
+import { ChangePasswordScreen } from '../screens/auth/ChangePasswordScreen.js';
+import { ForgotPasswordScreen } from '../screens/auth/ForgotPasswordScreen.js';
 import { SignInScreen } from '../screens/auth/SignInScreen.js';
+import { SignUpScreen } from '../screens/auth/SignUpScreen.js';
+import { VerifyEmailScreen } from '../screens/auth/VerifyEmailScreen.js';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen.js';
 import { CashScreen } from '../screens/cash/CashScreen.js';
 import { InboxScreen } from '../screens/inbox/InboxScreen.js';
 import { NotificationSettingsScreen } from '../screens/inbox/NotificationSettingsScreen.js';
+import { IdentityScreen } from '../screens/onboarding/IdentityScreen.js';
+import { IdentityStatusScreen } from '../screens/onboarding/IdentityStatusScreen.js';
 import { OrderScreen } from '../screens/orders/OrderScreen.js';
 import { OrdersScreen } from '../screens/orders/OrdersScreen.js';
 import { ProtectionScreen } from '../screens/protection/ProtectionScreen.js';
 import { OrderReviewScreen } from '../screens/ticket/OrderReviewScreen.js';
 import { TicketScreen } from '../screens/ticket/TicketScreen.js';
+import { EditScheduleScreen } from '../screens/transfers/EditScheduleScreen.js';
+import { LinkBankScreen } from '../screens/transfers/LinkBankScreen.js';
+import { NewTransferScreen } from '../screens/transfers/NewTransferScreen.js';
+import { TransferReviewScreen } from '../screens/transfers/TransferReviewScreen.js';
+import { TransfersScreen } from '../screens/transfers/TransfersScreen.js';
 import { ROUTES } from './routes.js';
 import { TabNavigator } from './TabNavigator.js';
 
 // The first screen of each group is where that group starts.
 
 export const SIGNED_OUT_SCREENS = {
+  [ROUTES.welcome]: WelcomeScreen,
+  [ROUTES.forgotPassword]: ForgotPasswordScreen,
+  [ROUTES.protection]: ProtectionScreen,
   [ROUTES.signIn]: SignInScreen,
+  [ROUTES.signUp]: SignUpScreen,
+  [ROUTES.verifyEmail]: VerifyEmailScreen,
 };
+
+export const IDENTITY_FORM_SCREENS = { [ROUTES.identity]: IdentityScreen };
+
+export const IDENTITY_STATUS_SCREENS = { [ROUTES.identityStatus]: IdentityStatusScreen };
 
 export const INVESTOR_SCREENS = {
   [ROUTES.tabs]: TabNavigator,
@@ -27,8 +48,12 @@ export const INVESTOR_SCREENS = {
   [ROUTES.alerts]: AlertsScreen,
   [ROUTES.asset]: AssetScreen,
   [ROUTES.cash]: CashScreen,
+  [ROUTES.changePassword]: ChangePasswordScreen,
+  [ROUTES.editSchedule]: EditScheduleScreen,
   [ROUTES.inbox]: InboxScreen,
+  [ROUTES.linkBank]: LinkBankScreen,
   [ROUTES.newAlert]: NewAlertScreen,
+  [ROUTES.newTransfer]: NewTransferScreen,
   [ROUTES.notificationSettings]: NotificationSettingsScreen,
   [ROUTES.order]: OrderScreen,
   [ROUTES.orderReview]: OrderReviewScreen,
@@ -36,4 +61,6 @@ export const INVESTOR_SCREENS = {
   [ROUTES.position]: PositionScreen,
   [ROUTES.protection]: ProtectionScreen,
   [ROUTES.ticket]: TicketScreen,
+  [ROUTES.transferReview]: TransferReviewScreen,
+  [ROUTES.transfers]: TransfersScreen,
 };

@@ -1,57 +1,89 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
-import { useDispatch, useSelector } from 'react-redux';
-import { z } from 'zod';
-import { emailSchema } from '../../../domain/schemas.js';
-import { Banner, ErrorBanner } from '../../components/Banner.js';
-import { Button } from '../../components/Button.js';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { passwordCredentialsSchema } from '../../../domain/credentials.js';
+import { ErrorBanner } from '../../components/Banner.js';
+import { Button, TextButton } from '../../components/Button.js';
+import { FormHeading } from '../../components/FormHeading.js';
+import { Column } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
-import { FormTextField } from '../../components/TextField.js';
-import { useSignInMutation } from '../../store/api/sessionApi.js';
-import { selectSessionEndReason } from '../../store/sessionSlice.js';
+import { SecretField } from '../../components/SecretField.js';
+import { TextTabs } from '../../components/TextTabs.js';
+import { useSensitiveForm } from '../../hooks/useSensitiveForm.js';
+import { ROUTES } from '../../navigation/routes.js';
 import { startSession } from '../../store/sessionThunks.js';
+import { CodeRequestForm } from './CodeRequestForm.js';
+import { EmailField } from './CredentialFields.js';
 
-const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, 'Enter your password'),
-});
+const METHOD_OPTIONS = [
+  { value: 'password', label: 'Password' },
+  { value: 'code', label: 'One-time code' },
+];
 
-export function SignInScreen() {
+function PasswordSignInForm({ navigation, initialEmail, renderHeading }) {
   const dispatch = useDispatch();
-  const endReason = useSelector(selectSessionEndReason);
-  const [signIn, { error, isLoading }] = useSignInMutation();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+  const form = useSensitiveForm({
+    schema: passwordCredentialsSchema,
+    defaultValues: { email: initialEmail, password: '' },
+    onSubmit: signIn,
   });
-  const submitForm = handleSubmit(async (credentials) => {
-    const { data: session } = await signIn(credentials);
+
+  async function signIn(credentials) {
+    const session = await form.postRequest('/auth/login', { ...credentials, role: 'investor' });
     if (session) await dispatch(startSession(session));
-  });
+  }
+
+  function openPasswordReset() {
+    navigation.navigate(ROUTES.forgotPassword, { email: form.getValues('email') });
+  }
 
   return (
     <Screen
-      title="Sign in"
-      footer={<Button label="Sign in" isLoading={isLoading} onPress={submitForm} />}
+      footer={<Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />}
     >
-      {endReason === 'expired' && <Banner message="We signed you out to keep your account safe." />}
-      <FormTextField
-        control={control}
-        name="email"
-        label="Email"
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
+      {renderHeading(form)}
+      <ErrorBanner error={form.error} />
+      <EmailField
+        control={form.control}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
-        control={control}
+      <SecretField
+        control={form.control}
         name="password"
         label="Password"
-        secureTextEntry
         autoComplete="current-password"
-        onSubmitEditing={submitForm}
+        enterKeyHint="done"
+        onSubmitEditing={form.submitForm}
       />
-      <ErrorBanner error={error} />
+      <TextButton label="Forgot your password?" onPress={openPasswordReset} />
     </Screen>
+  );
+}
+
+export function SignInScreen({ navigation }) {
+  const [{ method, email }, setChoice] = useState({ method: 'password', email: '' });
+
+  function renderHeading(form) {
+    return (
+      <Column gap={4}>
+        <FormHeading title="Welcome back" />
+        <TextTabs
+          options={METHOD_OPTIONS}
+          value={method}
+          onChange={(newMethod) => setChoice({ method: newMethod, email: form.getValues('email') })}
+        />
+      </Column>
+    );
+  }
+
+  return method === 'password' ? (
+    <PasswordSignInForm
+      navigation={navigation}
+      initialEmail={email}
+      renderHeading={renderHeading}
+    />
+  ) : (
+    <CodeRequestForm initialEmail={email} renderHeading={renderHeading} />
   );
 }

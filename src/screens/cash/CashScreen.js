@@ -1,9 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { YEARLY_INTEREST_PCT } from '../../../domain/rates.js';
-import { Button } from '../../components/Button.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
 import { FdicCard } from '../../components/FdicDisclosure.js';
-import { Column, Row } from '../../components/Layout.js';
+import { Column } from '../../components/Layout.js';
 import { PendingMoneyNotices } from '../../components/PendingMoneyNotices.js';
 import { SegmentedBar } from '../../components/ProgressBar.js';
 import { QueryView } from '../../components/QueryView.js';
@@ -11,9 +10,8 @@ import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { useAccounts } from '../../hooks/useAccounts.js';
 import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { ROUTES } from '../../navigation/routes.js';
 import { useGetCashBreakdownQuery } from '../../store/api/accountsApi.js';
+import { TransferButtons } from '../transfers/TransferButtons.js';
 import { CashLines } from './CashLines.js';
 
 function CashHeadline({ account }) {
@@ -39,8 +37,7 @@ function CashHeadline({ account }) {
   );
 }
 
-export function CashScreen({ navigation }) {
-  const isOnline = useIsOnline();
+export function CashScreen() {
   const {
     query: accountsQuery,
     selectedAccount,
@@ -53,21 +50,7 @@ export function CashScreen({ navigation }) {
   const cashQuery = useGetCashBreakdownQuery(accountId ?? skipToken, {
     refetchOnMountOrArgChange: true,
   });
-  const openTransfer = (direction) =>
-    navigation.navigate(ROUTES.newTransfer, { direction, accountId });
-
-  const footer = (
-    <Row gap={10}>
-      <Button
-        fill
-        variant="secondary"
-        label="Withdraw"
-        disabled={!isOnline}
-        onPress={() => openTransfer('withdrawal')}
-      />
-      <Button fill label="Add cash" disabled={!isOnline} onPress={() => openTransfer('deposit')} />
-    </Row>
-  );
+  const footer = <TransferButtons accountId={accountId} />;
 
   return (
     <Screen title="Cash" subtitle={getAccountLabel(accountId)} isRefreshable footer={footer}>

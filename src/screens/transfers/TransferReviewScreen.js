@@ -1,0 +1,71 @@
+import { Banner, ErrorBanner } from '../../components/Banner.js';
+import { Button } from '../../components/Button.js';
+import { Screen } from '../../components/Screen.js';
+import { useToast } from '../../components/Toast.js';
+import { isRefusal, useIdempotentSubmit } from '../../hooks/useIdempotentSubmit.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { ROUTES, removeRoutes } from '../../navigation/routes.js';
+import {
+  useCreateScheduleMutation,
+  useCreateTransferMutation,
+} from '../../store/api/transfersApi.js';
+import { TransferDataLoader } from './TransferDataLoader.js';
+import { TransferSummary } from './TransferSummary.js';
+import { describeTransfer } from './transferText.js';
+
+function TransferReview({ navigation, kind, request, direction }) {
+  const isOnline = useIsOnline();
+  const showToast = useToast();
+  const [createTransfer] = useCreateTransferMutation();
+  const [createSchedule] = useCreateScheduleMutation();
+  const isSchedule = kind === 'schedule';
+  const { submit, isSubmitting, error, isUnanswered } = useIdempotentSubmit(
+    kind,
+    request,
+    isSchedule ? createSchedule : createTransfer,
+  );
+  const refusal = isRefusal(error) ? error : null;
+  const needsRetry = !isSubmitting && !refusal && (isUnanswered || error !== null);
+
+  async function confirmTransfer() {
+    if (!(await submit())) return;
+    showToast(`Your ${describeTransfer(request)} is ${isSchedule ? 'set up' : 'on its way'}`);
+    removeRoutes(navigation, [ROUTES.newTransfer, ROUTES.transferReview]);
+  }
+
+  const footer = (
+    <Button
+      label={needsRetry ? 'Try again' : `Confirm ${direction}`}
+      isLoading={isSubmitting}
+      disabled={!isOnline}
+      onPress={confirmTransfer}
+    />
+  );
+
+  return (
+    <Screen title={`Review ${direction}`} footer={footer}>
+      <ErrorBanner
+        error={refusal}
+        actions={[{ label: 'Go back', onPress: () => navigation.goBack() }]}
+      />
+      {needsRetry && (
+        <Banner
+          tone="warning"
+          title={`We couldn't confirm this ${direction}`}
+          message={`${error?.message ?? ''} Trying again is safe: it can't be sent twice.`.trim()}
+        />
+      )}
+      <TransferSummary kind={kind} request={request} />
+    </Screen>
+  );
+}
+
+export function TransferReviewScreen({ navigation, route }) {
+  const { kind, request } = route.params;
+  const direction = kind === 'schedule' ? 'deposit' : request.direction;
+  return (
+    <TransferDataLoader title={`Review ${direction}`} accountId={request.accountId}>
+      <TransferReview navigation={navigation} kind={kind} request={request} direction={direction} />
+    </TransferDataLoader>
+  );
+}
