@@ -5,6 +5,7 @@ import { openDatabase } from '../../server/db/database.js';
 import { createSocketHub } from '../../server/live/socketHub.js';
 import { createSocketPush } from '../../server/notices/socketPush.js';
 import { createPartnerClient } from '../../server/partner/client.js';
+import { VIDEO_DIRECTORY, VIDEO_URL_PATH } from '../lessons/lessons.js';
 import { createPanelRouter } from '../panel/panelRouter.js';
 import { startWithCleanup } from './cleanup.js';
 import { createControlRouter } from './controlRouter.js';
@@ -42,6 +43,7 @@ export function startServer(standIns, options) {
     const sandbox = { ...standIns, context };
     const devApp = express()
       .disable('x-powered-by')
+      .use(VIDEO_URL_PATH, express.static(VIDEO_DIRECTORY))
       .use('/sandbox', createPanelRouter(sandbox), createControlRouter(sandbox));
     const httpServer = createHttpServer((request, response) => {
       if (!request.url.startsWith('/api/')) return devApp(request, response);
