@@ -75,6 +75,34 @@ export const PROJECTION_NOTE =
   'A projection is an estimate, not a promise. It is before inflation and taxes, and it assumes ' +
   'that you invest all your IRA cash. Real returns vary and can be negative.';
 
+export const GENERAL_DISCLOSURES = {
+  risk: {
+    title: 'You can lose money',
+    text:
+      'The value of any investment can fall. Crypto tokens and Bitcoin ETFs are especially ' +
+      'volatile, and a token can lose all of its value.',
+  },
+  meter: {
+    title: 'The meter is not financial advice',
+    text:
+      'It is a statistical model of past prices and volume. It knows nothing about you or your ' +
+      'goals, and it can be wrong.',
+  },
+  backtests: {
+    title: 'Backtests are hypothetical',
+    text:
+      'They are prepared with hindsight, before taxes, on assets that still exist today. No real ' +
+      'money was invested. Past performance does not predict future results.',
+  },
+  projections: { title: 'Retirement projections', text: PROJECTION_NOTE },
+  taxes: {
+    title: 'Taxes',
+    text:
+      "Truepenny doesn't give tax advice. Gains, dividends, interest and the match may be " +
+      'taxable, and an early IRA withdrawal may carry an extra 10% tax.',
+  },
+};
+
 export const NOT_FDIC_INSURED = {
   crypto: 'Crypto is not FDIC insured, is not a deposit and may lose value.',
   crypto_etf: 'Bitcoin ETFs are not FDIC insured, are not deposits and may lose value.',

@@ -1,10 +1,11 @@
 import { isToken } from './assets.js';
 import { formatWholeDollars } from './formatNumber.js';
+import { sumBy } from './portfolio.js';
 
 const INSURED_CENTS_PER_BANK = 250_000_00;
 const MAX_INSURED_CENTS = 1_000_000_00;
 
-const sumCents = (records, field) => records.reduce((sum, record) => sum + record[field], 0);
+const sumCents = (records, field) => sumBy(records, (record) => record[field]);
 
 export function getInsuredLimitCents(bankCount) {
   return Math.min(MAX_INSURED_CENTS, bankCount * INSURED_CENTS_PER_BANK);

@@ -93,13 +93,6 @@ export function createGoalFormSchema(limits) {
     );
 }
 
-/** An account's cash and holdings, less its debt. `holdings` may include other accounts'. */
-export function getSavedCents(account, holdings) {
-  return holdings
-    .filter(({ accountId }) => accountId === account.id)
-    .reduce((sum, { valueCents }) => sum + valueCents, account.cashCents - account.debtCents);
-}
-
 // An estimate that is never booked, so floats are accurate enough.
 function compoundMonthly({ savedCents, monthlyCents, monthCount }, monthlyGrowth) {
   let valueCents = savedCents;

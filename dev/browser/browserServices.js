@@ -1,5 +1,6 @@
 // Stand-ins for the phone's services, as src/services/services.js describes them.
 import { CssGradient } from '../../ops/CssGradient.js';
+import { HtmlVideoPlayer } from './HtmlVideoPlayer.js';
 import { createLocalPushService } from './localPush.js';
 import { notificationCenter } from './notificationCenter.js';
 
@@ -44,5 +45,6 @@ export function createBrowserServices() {
     notificationCenter,
     shareFile: downloadFile,
     Gradient: CssGradient,
+    VideoPlayer: HtmlVideoPlayer,
   };
 }

@@ -1,6 +1,8 @@
+import { LESSON_STEPS } from './lessons.js';
 import { NOTICE_STEPS } from './notices.js';
 import { OPERATIONS_STEPS } from './operations.js';
 import { PORTFOLIO_STEPS } from './portfolio.js';
+import { RETIREMENT_STEPS } from './retirement.js';
 import { SCHEDULE_STEPS } from './schedules.js';
 
 /**
@@ -13,6 +15,8 @@ export const SEED_STEPS = [
   ...PORTFOLIO_STEPS,
   ...SCHEDULE_STEPS,
   ...OPERATIONS_STEPS,
+  ...RETIREMENT_STEPS,
+  ...LESSON_STEPS,
   // Last, so that it follows every step that creates a notice.
   ...NOTICE_STEPS,
 ];

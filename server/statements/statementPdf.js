@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import PdfDocument from 'pdfkit';
 import { ACCOUNT_LABELS } from '../../domain/accounts.js';
+import { listAddressLines } from '../../domain/address.js';
 import { FDIC_SHORT_FORM } from '../../domain/disclosures.js';
 import { formatCents } from '../../domain/formatNumber.js';
 import { formatDate, formatMonth } from '../../domain/formatTime.js';
@@ -51,11 +52,7 @@ function drawHeading(document, text, fontSize = 12) {
 
 /** A line that Inter cannot draw is left out. The email and account id still identify the holder. */
 function drawHolder(document, { legalName, address, email }, { accountId, accountType }) {
-  const holderLines = [
-    legalName,
-    address.line1,
-    `${address.city}, ${address.state} ${address.postalCode}`,
-  ].map((line) => line.normalize());
+  const holderLines = [legalName, ...listAddressLines(address)].map((line) => line.normalize());
   for (const line of holderLines) {
     if (PRINTABLE_TEXT_PATTERN.test(line)) document.text(line);
   }

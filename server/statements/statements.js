@@ -1,4 +1,5 @@
 // A statement goes by posting time, not by an entry's `period`, so a finished month never changes.
+import { listFinishedPeriods } from '../../domain/monthEnd.js';
 import {
   addMonths,
   getNewYorkPeriod,
@@ -21,7 +22,7 @@ export function listStatementPeriods({ clock }, account) {
   const firstPeriod = getNewYorkPeriod(Date.parse(account.openedAt));
   const currentPeriod = getNewYorkPeriod(clock.now());
   const { months: monthCount } = parseDate(currentPeriod).diff(parseDate(firstPeriod), 'months');
-  return Array.from({ length: monthCount }, (_, index) => addMonths(currentPeriod, -index - 1));
+  return listFinishedPeriods(clock.now(), monthCount);
 }
 
 export function getStatementSummary(context, account, period) {

@@ -4,6 +4,8 @@ import { Icon } from '../components/Icon.js';
 import { AccountScreen } from '../screens/account/AccountScreen.js';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen.js';
+import { LearnScreen } from '../screens/learn/LearnScreen.js';
+import { RetirementScreen } from '../screens/retirement/RetirementScreen.js';
 import { useTheme } from '../theme/theme.js';
 import { FONTS } from '../theme/typography.js';
 import { ROUTES } from './routes.js';
@@ -13,6 +15,8 @@ const TAB_BAR_HEIGHT = 56;
 const TABS = [
   { name: ROUTES.dashboard, icon: 'view-dashboard', component: DashboardScreen },
   { name: ROUTES.discover, icon: 'compass', component: DiscoverScreen },
+  { name: ROUTES.retirement, icon: 'flag', component: RetirementScreen },
+  { name: ROUTES.learn, icon: 'play-circle', component: LearnScreen },
   { name: ROUTES.account, icon: 'account', component: AccountScreen },
 ];
 

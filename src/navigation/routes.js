@@ -13,7 +13,7 @@ export const ROUTES = {
   tabs: 'Tabs',
   dashboard: 'Dashboard',
   discover: 'Discover',
-  retirement: 'Retirement',
+  retirement: 'Retirement', // { accountId? }
   learn: 'Learn',
   account: 'Account',
 
@@ -37,9 +37,17 @@ export const ROUTES = {
   inbox: 'Inbox',
   notificationSettings: 'NotificationSettings',
 
+  openIra: 'OpenIra',
+  goal: 'Goal', // { accountId }
+  lesson: 'Lesson', // { lessonId }
+
   protection: 'Protection',
   fees: 'Fees',
   match: 'Match',
+  profile: 'Profile',
+  statements: 'Statements',
+  statement: 'Statement', // { accountId, period }
+  disclosures: 'Disclosures',
   changePassword: 'ChangePassword',
 };
 

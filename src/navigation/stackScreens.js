@@ -1,3 +1,9 @@
+import { DisclosuresScreen } from '../screens/account/DisclosuresScreen.js';
+import { FeesScreen } from '../screens/account/FeesScreen.js';
+import { MatchScreen } from '../screens/account/MatchScreen.js';
+import { ProfileScreen } from '../screens/account/ProfileScreen.js';
+import { StatementScreen } from '../screens/account/StatementScreen.js';
+import { StatementsScreen } from '../screens/account/StatementsScreen.js';
 import { ActivityScreen } from '../screens/activity/ActivityScreen.js';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen.js';
 import { NewAlertScreen } from '../screens/alerts/NewAlertScreen.js';
@@ -12,11 +18,14 @@ import { WelcomeScreen } from '../screens/auth/WelcomeScreen.js';
 import { CashScreen } from '../screens/cash/CashScreen.js';
 import { InboxScreen } from '../screens/inbox/InboxScreen.js';
 import { NotificationSettingsScreen } from '../screens/inbox/NotificationSettingsScreen.js';
+import { LessonScreen } from '../screens/learn/LessonScreen.js';
 import { IdentityScreen } from '../screens/onboarding/IdentityScreen.js';
 import { IdentityStatusScreen } from '../screens/onboarding/IdentityStatusScreen.js';
 import { OrderScreen } from '../screens/orders/OrderScreen.js';
 import { OrdersScreen } from '../screens/orders/OrdersScreen.js';
 import { ProtectionScreen } from '../screens/protection/ProtectionScreen.js';
+import { GoalScreen } from '../screens/retirement/GoalScreen.js';
+import { OpenIraScreen } from '../screens/retirement/OpenIraScreen.js';
 import { OrderReviewScreen } from '../screens/ticket/OrderReviewScreen.js';
 import { TicketScreen } from '../screens/ticket/TicketScreen.js';
 import { EditScheduleScreen } from '../screens/transfers/EditScheduleScreen.js';
@@ -49,17 +58,26 @@ export const INVESTOR_SCREENS = {
   [ROUTES.asset]: AssetScreen,
   [ROUTES.cash]: CashScreen,
   [ROUTES.changePassword]: ChangePasswordScreen,
+  [ROUTES.disclosures]: DisclosuresScreen,
   [ROUTES.editSchedule]: EditScheduleScreen,
+  [ROUTES.fees]: FeesScreen,
+  [ROUTES.goal]: GoalScreen,
   [ROUTES.inbox]: InboxScreen,
+  [ROUTES.lesson]: LessonScreen,
   [ROUTES.linkBank]: LinkBankScreen,
+  [ROUTES.match]: MatchScreen,
   [ROUTES.newAlert]: NewAlertScreen,
   [ROUTES.newTransfer]: NewTransferScreen,
   [ROUTES.notificationSettings]: NotificationSettingsScreen,
+  [ROUTES.openIra]: OpenIraScreen,
   [ROUTES.order]: OrderScreen,
   [ROUTES.orderReview]: OrderReviewScreen,
   [ROUTES.orders]: OrdersScreen,
   [ROUTES.position]: PositionScreen,
+  [ROUTES.profile]: ProfileScreen,
   [ROUTES.protection]: ProtectionScreen,
+  [ROUTES.statement]: StatementScreen,
+  [ROUTES.statements]: StatementsScreen,
   [ROUTES.ticket]: TicketScreen,
   [ROUTES.transferReview]: TransferReviewScreen,
   [ROUTES.transfers]: TransfersScreen,

@@ -12,6 +12,7 @@ const CACHED_ENDPOINTS = [
   'getAssets',
   'getOpenOrders',
   'getProgramme',
+  'getGoals',
   'getWatchlist',
   'getCashBreakdown',
   'getDashboard',

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { getAccountValueCents } from '../../domain/accountValue.js';
 import { formatWholeDollars } from '../../domain/formatNumber.js';
-import { createGoalFormSchema, getSavedCents, projectGoal } from '../../domain/retirement.js';
+import { createGoalFormSchema, projectGoal } from '../../domain/retirement.js';
 
 const nowMs = Date.parse('2027-01-07T15:00:00Z');
 const GOAL = {
@@ -44,7 +45,10 @@ test("savings are one account's cash and holdings, less its debt", () => {
     { accountId: 'ira', valueCents: 50_00 },
     { accountId: 'personal', valueCents: 900_00 },
   ];
-  assert.equal(getSavedCents({ id: 'ira', cashCents: 10_00, debtCents: 3_00 }, holdings), 57_00);
+  assert.equal(
+    getAccountValueCents({ id: 'ira', cashCents: 10_00, debtCents: 3_00 }, holdings),
+    57_00,
+  );
 });
 
 describe('the goal form', () => {
