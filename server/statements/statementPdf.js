@@ -17,6 +17,7 @@ const PRINTABLE_TEXT_PATTERN = /^[\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\x20-\x
 const MARGIN = 54;
 const ROW_PADDING = 5;
 const BODY_FONT_SIZE = 9;
+const NOTES_HEIGHT = 80;
 // Each set of widths adds up to a Letter page less its margins.
 const SUMMARY_COLUMNS = [{ width: 354 }, { width: 150, align: 'right' }];
 const ENTRY_COLUMNS = [
@@ -94,6 +95,7 @@ function drawEntries(document, entries) {
 }
 
 function drawNotes(document) {
+  if (document.y + NOTES_HEIGHT > document.page.maxY()) document.addPage();
   document.moveDown(2).fontSize(8).text(POSTING_NOTE).moveDown(0.5);
   document.text(
     `${FDIC_SHORT_FORM.headline} ${FDIC_SHORT_FORM.conditions} ` +

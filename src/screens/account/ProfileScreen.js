@@ -7,9 +7,11 @@ import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
 import { Text } from '../../components/Text.js';
+import { useGetKycStatusQuery } from '../../store/api/kycApi.js';
 import { useGetProfileQuery } from '../../store/api/sessionApi.js';
 
 function ProfileDetails({ profile }) {
+  const supportEmail = useGetKycStatusQuery().data?.supportEmail;
   return (
     <>
       <Card>
@@ -28,8 +30,9 @@ function ProfileDetails({ profile }) {
           <DetailRow label="Joined" value={formatDate(profile.createdAt)} />
         </Section>
       </Card>
-      <Text variant="caption" color="secondary">
-        Our broker partner verified these details. Contact support to change them.
+      <Text variant="caption" color="secondary" selectable>
+        Our broker partner verified these details. To change them, write to{' '}
+        {supportEmail ?? 'support'}.
       </Text>
     </>
   );
