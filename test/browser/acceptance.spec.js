@@ -1,6 +1,46 @@
 // The twelve acceptance checks of the product specification, against the real server.
 import { expect, test } from './support/fixtures.js';
+import {
+  completeLatestTransfer,
+  confirmDeposit,
+  openTransferForm,
+  signUp,
+  submitIdentity,
+} from './support/onboarding.js';
 import { openTicket, openWithCash, placeLimitBuy } from './support/trading.js';
+
+test('1. Signup: an approved new user sees $0 and the empty state', async ({
+  page,
+  stack,
+  app,
+}) => {
+  await page.goto(stack.baseUrl);
+  await signUp(app, stack);
+  await submitIdentity(app);
+
+  await expect(app.getRow('Total value', '$0.00')).toBeVisible();
+  await expect(app.getButton('Add $5 to start')).toBeVisible();
+});
+
+test('2. Minimum deposit: $4.99 is refused', async ({ stack, app }) => {
+  await app.openAs(await stack.createInvestor());
+  await openTransferForm(app);
+  await app.fillField('Amount', '4.99');
+
+  await expect(app.getText('Minimum is $5')).toBeVisible();
+  await expect(app.getButton('Review deposit')).toBeDisabled();
+});
+
+test('3. Deposit credited: a completed deposit becomes available cash', async ({ stack, app }) => {
+  const investor = await stack.createInvestor();
+  await app.openAs(investor);
+  await app.tapButton('Add $5 to start');
+  await confirmDeposit(app, '100');
+  await expect(app.getRow('Cash available, Personal', '$0.00')).toBeVisible();
+
+  await completeLatestTransfer(stack, investor);
+  await expect(app.getRow('Cash available, Personal', '$100.00')).toBeVisible();
+});
 
 test('4. Limit order reserve: a limit buy holds its cost until it is cancelled', async ({
   stack,

@@ -56,15 +56,26 @@ export async function linkBank(app, accountNumber = BANK_ACCOUNT.accountNumber) 
   await app.tapButton('Link bank');
 }
 
-/** From Dashboard, through Cash. `buttonLabel` is 'Add cash' or 'Withdraw'. */
+/** From Dashboard, through Transfers. `buttonLabel` is 'Add cash' or 'Withdraw'. */
 export async function openTransferForm(app, buttonLabel = 'Add cash') {
-  await app.tapButton(/^Cash available/);
-  await app.getControl('heading', 'Cash').waitFor();
+  await app.tapButton('Transfers');
+  await app.getControl('heading', 'Transfers').waitFor();
   await app.tapButton(buttonLabel);
 }
 
-export async function confirmDeposit(app, amount) {
+export async function submitDeposit(app, amount) {
   await app.fillField('Amount', amount);
   await app.tapButton('Review deposit');
   await app.tapButton('Confirm deposit');
+}
+
+/** Submits a one-time deposit, and waits until the server has accepted it. */
+export async function confirmDeposit(app, amount) {
+  await submitDeposit(app, amount);
+  await app.getText('deposit is on its way').waitFor();
+}
+
+export async function completeLatestTransfer(stack, investor) {
+  const { items } = await investor.api.get('/transfers');
+  await stack.sandbox.post(`/transfers/${items[0].id}/complete`);
 }
