@@ -3,6 +3,7 @@ import { registerActivity } from './activity/index.js';
 import { registerAlerts } from './alerts/index.js';
 import { registerAuth } from './auth/index.js';
 import { registerBankLinks } from './bankLinks/index.js';
+import { registerBacktest } from './backtest/index.js';
 import { registerCorporateActions } from './corporateActions/index.js';
 import { registerDashboard } from './dashboard/index.js';
 import { registerHistory } from './history/index.js';
@@ -13,6 +14,7 @@ import { registerMarket } from './market/index.js';
 import { registerMonthEnd } from './monthEnd/index.js';
 import { registerOps } from './ops/index.js';
 import { registerNotices } from './notices/index.js';
+import { registerMeter } from './meter/index.js';
 import { registerOrders } from './orders/index.js';
 import { registerPartnerLink } from './partner/index.js';
 import { registerProtection } from './protection/index.js';
@@ -47,4 +49,6 @@ export const FEATURES = [
   registerStatements,
   registerActivity,
   registerHistory,
+  registerMeter,
+  registerBacktest,
 ];

@@ -4,7 +4,7 @@ import { PartnerError } from '../partner/errors.js';
 import { readEvents } from '../partner/eventReader.js';
 import { incrementHistoryRevision, upsertBar } from './barStore.js';
 
-const BARS_PER_WRITE = 1000;
+const BARS_PER_WRITE = 600;
 
 /** Throws unless prices in the unit of `splitCount` match the books, after reading new events. */
 export async function requireCurrentUnit(context, symbol, splitCount) {

@@ -1,16 +1,23 @@
 import pLimit from 'p-limit';
 import { listAssets } from '../market/assets.js';
+import { findDownloadState } from './downloadBars.js';
 
-const MAX_CONCURRENT_ASSETS = 4;
+const MAX_CONCURRENT_UPDATES = 16;
 
 /** Runs `task` for every tradable asset. A failure stops no other task, and is thrown at the end. */
 export async function runForEachTradableAsset(context, signal, task) {
-  const limit = pLimit(MAX_CONCURRENT_ASSETS);
-  const results = await Promise.allSettled(
-    listAssets(context)
-      .filter((asset) => asset.tradable)
-      .map((asset) => limit(() => (signal.aborted ? undefined : task(asset)))),
-  );
+  const limitUpdate = pLimit(MAX_CONCURRENT_UPDATES);
+  // A first download has thousands of bars, so several at once would hold up requests.
+  const limitFirstDownload = pLimit(1);
+
+  function queueTask(asset) {
+    const isDownloaded = Boolean(findDownloadState(context, asset.symbol)?.checkedAtMs);
+    const limit = isDownloaded ? limitUpdate : limitFirstDownload;
+    return limit(() => (signal.aborted ? undefined : task(asset)));
+  }
+
+  const assets = listAssets(context).filter((asset) => asset.tradable);
+  const results = await Promise.allSettled(assets.map(queueTask));
   const failure = results.find(({ status }) => status === 'rejected');
   if (failure) throw failure.reason;
 }
