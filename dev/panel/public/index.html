@@ -85,7 +85,8 @@
         <p id="magic-inputs" class="detail">
           The SSN <code data-text="rejectedSsn"></code> is rejected, and
           <code data-text="pendingSsn"></code> stays pending. The bank account
-          <code data-text="failedBankAccountNumber"></code> fails to link.
+          <code data-text="failedBankAccountNumber"></code> fails to link. <code>123456780</code> is
+          a valid routing number.
         </p>
       </details>
       <p id="status" role="status"></p>
