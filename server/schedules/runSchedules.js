@@ -6,7 +6,7 @@ import { createNotice } from '../notices/createNotice.js';
 import { createTransfer } from '../transfers/createTransfer.js';
 import { saveSchedule } from './scheduleQueries.js';
 
-const BATCH_SIZE = 25;
+const BATCH_SIZE = 10;
 
 function listDueSchedules({ db, clock }) {
   return db.all(

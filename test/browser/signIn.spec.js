@@ -64,3 +64,27 @@ test('a 401 leads to Welcome, also from a screen that needs no session', async (
   await investor.api.post('/auth/logout');
   await expect(app.getText('We signed you out')).toBeVisible();
 });
+
+test('a password change survives the 401s that overtake its reply', async ({
+  page,
+  stack,
+  app,
+}) => {
+  const investor = await stack.createInvestor();
+  await app.openAs(investor);
+  await page.route('**/api/auth/password/change', async (route) => {
+    const [response] = await Promise.all([
+      route.fetch(),
+      page.waitForResponse((otherResponse) => otherResponse.status() === 401),
+    ]);
+    await route.fulfill({ response });
+  });
+  await app.openTab('Account');
+  await app.tapButton(/^Change password/);
+  await app.fillField('Current password', investor.password);
+  await app.fillField('New password', PASSWORD);
+  await app.tapButton('Save password');
+  await app.getText('Password changed').waitFor();
+  await page.reload();
+  await expectDashboard(app);
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { describeBank } from '../../../domain/bankLinks.js';
 import { formatCents } from '../../../domain/formatNumber.js';
 import { formatWeekdayDate } from '../../../domain/formatTime.js';
 import { PAUSE_REASON_TEXTS, describeRecurrence } from '../../../domain/schedules.js';
@@ -10,7 +11,7 @@ import { FieldError } from '../../components/TextField.js';
 import { useAccounts } from '../../hooks/useAccounts.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES } from '../../navigation/routes.js';
-import { useUpdateScheduleMutation } from '../../store/api/transfersApi.js';
+import { useGetBankLinksQuery, useUpdateScheduleMutation } from '../../store/api/transfersApi.js';
 import { describeTransfer } from './transferText.js';
 
 export function ScheduleCard({ schedule, onCancel }) {
@@ -19,6 +20,7 @@ export function ScheduleCard({ schedule, onCancel }) {
   const { getAccountLabel } = useAccounts();
   const [updateSchedule, { isLoading, error, reset: clearError }] = useUpdateScheduleMutation();
   const { id, accountId, amountCents, active, nextRun, pauseReason } = schedule;
+  const bank = useGetBankLinksQuery().data?.find((bankLink) => bankLink.id === schedule.bankLinkId);
 
   function openEditor() {
     clearError();
@@ -44,6 +46,11 @@ export function ScheduleCard({ schedule, onCancel }) {
           {describeRecurrence(schedule)}
           {active && ` · Next on ${formatWeekdayDate(nextRun)}`}
         </Text>
+        {bank && (
+          <Text variant="caption" color="secondary">
+            From {describeBank(bank)}
+          </Text>
+        )}
         {pauseReason !== null && <Text variant="label">{PAUSE_REASON_TEXTS[pauseReason]}</Text>}
       </Column>
       <FieldError message={error?.message} />
