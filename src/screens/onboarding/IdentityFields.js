@@ -70,6 +70,7 @@ export function SsnFields({ form }) {
   );
 }
 
+// On Android, React Native maps 'address-line1' and 'address-line2' to the state and the city.
 export function AddressFields({ form }) {
   return (
     <>
@@ -78,14 +79,16 @@ export function AddressFields({ form }) {
         name="address.line1"
         nextName="address.line2"
         label="Street address"
-        autoComplete="address-line1"
+        autoComplete="street-address"
+        textContentType="streetAddressLine1"
       />
       <NameField
         form={form}
         name="address.line2"
         nextName="address.city"
         label="Apartment or unit (optional)"
-        autoComplete="address-line2"
+        autoComplete="postal-address-extended"
+        textContentType="streetAddressLine2"
       />
       <NameField
         form={form}
