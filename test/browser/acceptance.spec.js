@@ -1,12 +1,20 @@
 // The twelve acceptance checks of the product specification, against the real server.
 import { expect, test } from './support/fixtures.js';
 import {
+  LESSON_TITLE,
+  getPlaybackStartSec,
+  getSavedProgress,
+  playUntil,
+  startLesson,
+} from './support/lessons.js';
+import {
   completeLatestTransfer,
   confirmDeposit,
   openTransferForm,
   signUp,
   submitIdentity,
 } from './support/onboarding.js';
+import { openWithRothIra } from './support/retirement.js';
 import { openTicket, openWithCash, placeLimitBuy } from './support/trading.js';
 
 test('1. Signup: an approved new user sees $0 and the empty state', async ({
@@ -84,4 +92,45 @@ test('6. Oversell blocked: the ticket refuses to sell more than is held', async 
   await app.fillField('Amount in shares', '1');
   await expect(app.getText('Exceeds holdings')).toBeVisible();
   await expect(app.getButton('Review order')).toBeDisabled();
+});
+
+for (const [taxYear, contributedCents] of [
+  [2025, 6_900_00],
+  [2027, 7_400_00],
+]) {
+  test.describe(() => {
+    test.use({ stackOptions: { now: `${taxYear}-06-10T15:00:00.000Z` } });
+
+    test(`9. IRA limit: a deposit past the ${taxYear} limit is blocked and the room is shown`, async ({
+      stack,
+      app,
+    }) => {
+      await openWithRothIra(stack, app, contributedCents);
+
+      await app.tapButton('Contribute');
+      await app.fillField('Amount', '200');
+
+      await expect(
+        app.getText(`over your ${taxYear} IRA limit. You have $100.00 of room left`),
+      ).toBeVisible();
+      await expect(app.getButton('Review deposit')).toBeDisabled();
+    });
+  });
+}
+
+test('12. Lesson progress: 91 of 100 seconds completes a lesson, which resumes there', async ({
+  stack,
+  app,
+  page,
+}) => {
+  const investor = await startLesson({ stack, app, page });
+
+  await playUntil(page, 91);
+  await expect(app.getText('Completed')).toBeVisible();
+  await expect.poll(() => getSavedProgress(investor)).toMatchObject({ positionSec: 91 });
+
+  await page.reload();
+  await app.openTab('Learn');
+  await app.tapButton(`${LESSON_TITLE}, 1:40 · Completed`);
+  expect(await getPlaybackStartSec(page)).toBe(91);
 });

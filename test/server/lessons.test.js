@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
+import { LESSONS } from '../../dev/lessons/lessons.js';
 import { startTestStack } from '../support/testStack.js';
 
 const LESSON = {
@@ -111,4 +112,13 @@ describe('lesson progress', () => {
     const { saveProgress } = await createViewer({ published: false });
     await assert.rejects(saveProgress(5), /returned 404/);
   });
+});
+
+test('each seeded lesson has a video that is served by byte range', async () => {
+  for (const { slug } of LESSONS) {
+    const response = await fetch(`${stack.baseUrl}/videos/${slug}.mp4`, {
+      headers: { Range: 'bytes=4-7' },
+    });
+    assert.deepEqual([response.status, await response.text()], [206, 'ftyp'], slug);
+  }
 });

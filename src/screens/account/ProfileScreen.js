@@ -3,6 +3,7 @@ import { formatDate } from '../../../domain/formatTime.js';
 import { EMPLOYMENT_LABELS, RISK_TOLERANCE_LABELS } from '../../../domain/identity.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Card } from '../../components/Layout.js';
+import { ListRow } from '../../components/ListRow.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
@@ -14,6 +15,7 @@ function ProfileDetails({ profile }) {
   const supportEmail = useGetKycStatusQuery().data?.supportEmail;
   return (
     <>
+      <ListRow icon="email-outline" title={profile.email} subtitle="You sign in with this email" />
       <Card>
         <Section title="Identity" gap={12}>
           <DetailRow label="Legal name" value={profile.legalName} />
@@ -24,7 +26,6 @@ function ProfileDetails({ profile }) {
       </Card>
       <Card>
         <Section title="About you" gap={12}>
-          <DetailRow label="Email" value={profile.email} />
           <DetailRow label="Employment" value={EMPLOYMENT_LABELS[profile.employment]} />
           <DetailRow label="Risk tolerance" value={RISK_TOLERANCE_LABELS[profile.riskTolerance]} />
           <DetailRow label="Joined" value={formatDate(profile.createdAt)} />

@@ -49,6 +49,8 @@ const useStyles = createThemedStyles((colors) => ({
   player: {
     width: '100%',
     aspectRatio: 16 / 9,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     borderRadius: RADII.card,
     overflow: 'hidden',
     backgroundColor: colors.field,
