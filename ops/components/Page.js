@@ -18,7 +18,7 @@ export function Page({ title, description, action, children }) {
       )}
       <Row spread gap={24} align="flex-start">
         <Column fill gap={4}>
-          <Text variant="headline" role="heading">
+          <Text variant="headline" role="heading" aria-level={1}>
             {title}
           </Text>
           <Text color="secondary">{description}</Text>

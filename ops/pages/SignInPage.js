@@ -43,7 +43,7 @@ export function SignInPage() {
     <Column fill role="main" align="center" style={styles.page}>
       <Column gap={16} style={styles.form}>
         <Brand />
-        <Text variant="headline" role="heading">
+        <Text variant="headline" role="heading" aria-level={1}>
           Staff sign-in
         </Text>
         {hasExpired && <Banner message="Your session has ended. Sign in again to continue." />}
