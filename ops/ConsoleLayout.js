@@ -1,4 +1,4 @@
-import { Activity, useEffect } from 'react';
+import { Activity, useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { SECOND_MS } from '../domain/time.js';
 import { Column, Row } from '../src/components/Layout.js';
@@ -26,6 +26,15 @@ function useIdleTimeout() {
   }, [dispatch]);
 }
 
+/** Mounts on its first visit and then keeps its state, so an unsaved lesson survives navigation. */
+function RoutePage({ route, isCurrent }) {
+  const [wasVisited, setWasVisited] = useState(isCurrent);
+  if (isCurrent && !wasVisited) setWasVisited(true);
+  return (
+    <Activity mode={isCurrent ? 'visible' : 'hidden'}>{wasVisited && <route.Page />}</Activity>
+  );
+}
+
 export function ConsoleLayout() {
   const { colors } = useTheme();
   const currentRoute = useCurrentRoute();
@@ -35,11 +44,8 @@ export function ConsoleLayout() {
     <Row fill gap={0} align="stretch" style={{ backgroundColor: colors.canvas }}>
       <Sidebar routes={ROUTES} currentRoute={currentRoute} />
       <Column fill role="main">
-        {/* Hidden pages keep their state, so that an unsaved lesson survives navigation. */}
         {ROUTES.map((route) => (
-          <Activity key={route.hash} mode={route === currentRoute ? 'visible' : 'hidden'}>
-            <route.Page />
-          </Activity>
+          <RoutePage key={route.hash} route={route} isCurrent={route === currentRoute} />
         ))}
       </Column>
     </Row>
