@@ -8,11 +8,12 @@ import { createThemedStyles } from '../theme/theme.js';
 import { OfflineBanner } from './OfflineBanner.js';
 import { ScreenHeader } from './ScreenHeader.js';
 
-function ScrollingBody({ isRefreshable, children }) {
+function ScrollingBody({ scrollRef, isRefreshable, children }) {
   const styles = useStyles();
   const refreshProps = useRefresh();
   return (
     <ScrollView
+      ref={scrollRef}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       refreshControl={isRefreshable ? <RefreshControl {...refreshProps} /> : undefined}
@@ -28,7 +29,14 @@ function ScrollingBody({ isRefreshable, children }) {
  * above the keyboard. Set `isScrollable` to false when the body is a list of its own.
  * The other props go to ScreenHeader.
  */
-export function Screen({ footer, isScrollable = true, isRefreshable, children, ...headerProps }) {
+export function Screen({
+  footer,
+  isScrollable = true,
+  isRefreshable,
+  scrollRef,
+  children,
+  ...headerProps
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -45,7 +53,9 @@ export function Screen({ footer, isScrollable = true, isRefreshable, children, .
         <ScreenHeader {...headerProps} />
         <OfflineBanner />
         {isScrollable ? (
-          <ScrollingBody isRefreshable={isRefreshable}>{children}</ScrollingBody>
+          <ScrollingBody scrollRef={scrollRef} isRefreshable={isRefreshable}>
+            {children}
+          </ScrollingBody>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
