@@ -18,6 +18,8 @@ export const ROUTES = {
   account: 'Account',
 
   asset: 'Asset', // { symbol }
+  factors: 'Factors', // { symbol }
+  backtest: 'Backtest', // { symbol, range }
   position: 'Position', // { accountId, symbol }
   ticket: 'Ticket', // { symbol, side, initialValues? }
   orderReview: 'OrderReview', // { request }

@@ -21,6 +21,8 @@ import { NotificationSettingsScreen } from '../screens/inbox/NotificationSetting
 import { LessonScreen } from '../screens/learn/LessonScreen.js';
 import { IdentityScreen } from '../screens/onboarding/IdentityScreen.js';
 import { IdentityStatusScreen } from '../screens/onboarding/IdentityStatusScreen.js';
+import { BacktestScreen } from '../screens/meter/BacktestScreen.js';
+import { FactorsScreen } from '../screens/meter/FactorsScreen.js';
 import { OrderScreen } from '../screens/orders/OrderScreen.js';
 import { OrdersScreen } from '../screens/orders/OrdersScreen.js';
 import { ProtectionScreen } from '../screens/protection/ProtectionScreen.js';
@@ -56,6 +58,8 @@ export const INVESTOR_SCREENS = {
   [ROUTES.activity]: ActivityScreen,
   [ROUTES.alerts]: AlertsScreen,
   [ROUTES.asset]: AssetScreen,
+  [ROUTES.backtest]: BacktestScreen,
+  [ROUTES.factors]: FactorsScreen,
   [ROUTES.cash]: CashScreen,
   [ROUTES.changePassword]: ChangePasswordScreen,
   [ROUTES.disclosures]: DisclosuresScreen,

@@ -10,6 +10,7 @@ const CACHED_ENDPOINTS = [
   'getAccounts',
   'getHoldings',
   'getAssets',
+  'getMeterLabels',
   'getOpenOrders',
   'getProgramme',
   'getGoals',

@@ -11,6 +11,9 @@ import { useAssetQuery } from '../../hooks/useAssetQuery.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { useGetWatchlistQuery, useSetWatchedMutation } from '../../store/api/marketApi.js';
+import { BacktestCard } from '../meter/BacktestCard.js';
+import { MeterCard } from '../meter/MeterCard.js';
+import { useScrollTarget } from '../meter/useScrollTarget.js';
 import { AssetPositions } from './AssetPositions.js';
 import { CoinOrEtfCard } from './CoinOrEtfCard.js';
 import { KeyStats } from './KeyStats.js';
@@ -48,15 +51,17 @@ function AssetActions({ navigation, asset: { symbol, tradable } }) {
   );
 }
 
-function AssetDetails({ asset }) {
+function AssetDetails({ asset, backtestRef, onShowBacktest }) {
   return (
     <>
       <PriceChart asset={asset} />
       <MarketStatus asset={asset} />
       <NotInsuredNotice asset={asset} />
+      <MeterCard symbol={asset.symbol} onShowBacktest={onShowBacktest} />
       <AssetPositions symbol={asset.symbol} />
       {hasBitcoinComparison(asset) && <CoinOrEtfCard asset={asset} />}
       <KeyStats asset={asset} />
+      <BacktestCard ref={backtestRef} symbol={asset.symbol} />
     </>
   );
 }
@@ -67,6 +72,7 @@ export function AssetScreen({ navigation, route }) {
   const assetQuery = useAssetQuery(symbol);
   const { data: watchlist = [] } = useGetWatchlistQuery();
   const [setWatched, watchResult] = useSetWatchedMutation();
+  const { scrollRef, targetRef, scrollToTarget } = useScrollTarget();
   const asset = assetQuery.currentData;
   const isWatched = watchlist.includes(symbol);
 
@@ -86,10 +92,20 @@ export function AssetScreen({ navigation, route }) {
       subtitle={asset && `${ASSET_CLASS_LABELS[asset.class]} · ${asset.name}`}
       actions={watchButton}
       isRefreshable
+      scrollRef={scrollRef}
       footer={asset && <AssetActions navigation={navigation} asset={asset} />}
     >
       <ErrorBanner error={watchResult.error} />
-      <QueryView query={assetQuery}>{() => <AssetDetails key={symbol} asset={asset} />}</QueryView>
+      <QueryView query={assetQuery}>
+        {() => (
+          <AssetDetails
+            key={symbol}
+            asset={asset}
+            backtestRef={targetRef}
+            onShowBacktest={scrollToTarget}
+          />
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { useQuote } from '../../hooks/useQuote.js';
 import { useTheme } from '../../theme/theme.js';
+import { MeterBadge } from '../meter/MeterBadge.js';
 
 // Below this width in text-size units, the price sits above the change to leave room for the name.
 const MIN_SINGLE_LINE_WIDTH = 360;
@@ -47,7 +48,7 @@ function LivePrice({ symbol }) {
   );
 }
 
-export const AssetRow = memo(function AssetRow({ asset, isWatched, onOpen }) {
+export const AssetRow = memo(function AssetRow({ asset, meterLabel, isWatched, onOpen }) {
   const tag = getTickerTag(asset);
   return (
     <Touchable onPress={() => onOpen(asset.symbol)} style={styles.row}>
@@ -58,6 +59,7 @@ export const AssetRow = memo(function AssetRow({ asset, isWatched, onOpen }) {
             <Text variant="heading" numberOfLines={1}>
               {getTicker(asset.symbol)}
             </Text>
+            <MeterBadge label={meterLabel} />
             {isWatched && (
               <View role="img" aria-label="On your watchlist">
                 <Icon name="star" size={14} color="accentGraphic" />

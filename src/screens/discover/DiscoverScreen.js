@@ -11,6 +11,7 @@ import { SearchField } from '../../components/SearchField.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { useGetAssetsQuery, useGetWatchlistQuery } from '../../store/api/marketApi.js';
 import { GUTTER } from '../../theme/metrics.js';
+import { useMeterLabels } from '../meter/useMeterQueries.js';
 import { AssetRow } from './AssetRow.js';
 import { MarketSummary } from './MarketSummary.js';
 
@@ -47,6 +48,7 @@ function NoResults({ isWatchlistEmpty, onShowAll }) {
 export function DiscoverScreen({ navigation }) {
   const assetsQuery = useGetAssetsQuery();
   const { data: watchlist } = useGetWatchlistQuery();
+  const meterLabels = useMeterLabels();
   const [filters, setFilters] = useState(NO_FILTERS);
   // The list may lag behind the search field, so that typing never waits for rows to render.
   const appliedFilters = useDeferredValue(filters);
@@ -105,6 +107,7 @@ export function DiscoverScreen({ navigation }) {
         renderItem={(asset) => (
           <AssetRow
             asset={asset}
+            meterLabel={meterLabels?.[asset.symbol]}
             isWatched={watchlist?.includes(asset.symbol)}
             onOpen={openAsset}
           />
