@@ -49,10 +49,11 @@ export async function sendApiRequest(args, queryApi) {
   const url = `${extra.services.apiUrl}/api${request.url}`;
   const result = await sendWithTimeout({ ...request, url, headers }, queryApi);
 
-  // Only our server sends this header, so a proxy's error page counts as unreachable.
   const serverTime = result.meta?.response?.headers.get('X-Server-Time');
   if (serverTime) dispatch(serverTimeReceived(serverTime));
-  if (!result.hasTimedOut) dispatch(reachabilityChanged(Boolean(serverTime)));
+  // A proxy's error page has neither our header nor our error body, so it counts as unreachable.
+  const isApiReply = Boolean(serverTime ?? result.error?.data?.error?.code);
+  if (!result.hasTimedOut) dispatch(reachabilityChanged(isApiReply));
   if (!result.error) return { data: result.data };
 
   const error = describeFailure(result);
