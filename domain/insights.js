@@ -71,7 +71,7 @@ const INSIGHT_TEMPLATES = {
   concentration: ({ subject, sharePct }) => `${subject} is ${sharePct}% of your holdings`,
   sell_rating: ({ subject }) => `You hold ${subject}, which the meter rates Sell. ${NOT_ADVICE}`,
   old_order: ({ amountCents, dayCount }, formatAmount) =>
-    `An order from ${dayCount} days ago still holds ${formatAmount(amountCents)}`,
+    `An order from ${dayCount} days ago holds ${formatAmount(amountCents)}`,
   interest: ({ amountCents }, formatAmount) =>
     `Cash earned ${formatAmount(amountCents)} this month`,
 };

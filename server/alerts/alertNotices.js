@@ -8,7 +8,7 @@ import { createNotice } from '../notices/createNotice.js';
 
 export const ALERT_NOTICES_JOB_NAME = 'create-alert-notices';
 const METER_LABELS = { buy: 'Buy', hold: 'Hold', sell: 'Sell' };
-const FIRINGS_PER_WRITE = 200;
+const FIRINGS_PER_WRITE = 100;
 
 const describePrice = ({ asset, price }) => `${asset.name} is at ${formatPrice(price)}.`;
 

@@ -43,7 +43,7 @@ export function setAlertActive(context, alert, isActive) {
   const arming = PRICE_ALERT_KINDS.includes(alert.kind) ? getInitialArming(context, alert) : {};
   return context.db.get(
     `UPDATE alerts SET active = :active, isArmed = :isArmed, rearmsAtMs = :rearmsAtMs
-     WHERE id = :id RETURNING *`,
+     WHERE userId = :userId AND id = :id RETURNING *`,
     { ...alert, ...arming, active: Number(isActive) },
   );
 }
@@ -72,7 +72,7 @@ export function createAlert(context, userId, { symbol, kind, threshold = null })
       ...alert,
       ...getInitialArming(context, alert),
       id: createId(),
-      thresholdKey: threshold && encodeThresholdKey(threshold),
+      thresholdKey: threshold === null ? '' : encodeThresholdKey(threshold),
       createdAt: getNowIso(context),
     },
   );
@@ -86,12 +86,13 @@ export function scaleAlertLevels(context, { symbol, ratio }) {
      WHERE symbol = ? AND kind IN ('price_above', 'price_below')`,
     symbol,
   );
-  for (const { id, threshold } of alerts) {
+  for (const { id, userId, threshold } of alerts) {
     const level = scalePriceForSplit(threshold, ratio);
     db.run(
-      'UPDATE alerts SET threshold = ?, thresholdKey = ? WHERE id = ?',
+      'UPDATE alerts SET threshold = ?, thresholdKey = ? WHERE userId = ? AND id = ?',
       level,
       encodeThresholdKey(level),
+      userId,
       id,
     );
   }

@@ -20,12 +20,14 @@ function fireAlerts(context, conditionSql, { cause, rearmsAtMs = null, ...parame
   const filterSql = `${ACTIVE_ALERTS_SQL} AND isArmed = 1 AND ${conditionSql}`;
   const { changes: firedCount } = db.run(
     `INSERT INTO alert_firings (userId, symbol, kind, threshold, causeJson)
-     SELECT userId, symbol, kind, threshold, :causeJson FROM alerts WHERE ${filterSql}`,
+     SELECT userId, symbol, kind, threshold, :causeJson
+     FROM alerts INDEXED BY alerts_by_threshold WHERE ${filterSql}`,
     { ...parameters, causeJson: JSON.stringify(cause) },
   );
   if (firedCount === 0) return;
   db.run(
-    `UPDATE alerts SET lastFiredAt = :now, rearmsAtMs = :rearmsAtMs, isArmed = :rearmsAtMs IS NULL
+    `UPDATE alerts INDEXED BY alerts_by_threshold
+     SET lastFiredAt = :now, rearmsAtMs = :rearmsAtMs, isArmed = :rearmsAtMs IS NULL
      WHERE ${filterSql}`,
     { ...parameters, rearmsAtMs, now: getNowIso(context) },
   );
@@ -35,7 +37,8 @@ function fireAlerts(context, conditionSql, { cause, rearmsAtMs = null, ...parame
 // By the quote's own time, so that an old quote which a split restates arms nothing.
 function rearmExpiredCooldowns({ db }, { symbol, asOf }) {
   db.run(
-    'UPDATE alerts SET isArmed = 1, rearmsAtMs = NULL WHERE symbol = ? AND rearmsAtMs <= ?',
+    `UPDATE alerts INDEXED BY alerts_by_rearm_time SET isArmed = 1, rearmsAtMs = NULL
+     WHERE symbol = ? AND rearmsAtMs <= ?`,
     symbol,
     Date.parse(asOf),
   );
@@ -46,7 +49,7 @@ function checkPriceAlerts(context, { symbol, price }) {
   const rearmsAtMs = context.clock.now() + PRICE_ALERT_COOLDOWN_MS;
   for (const { kind, fireSql, rearmSql } of PRICE_CONDITIONS) {
     context.db.run(
-      `UPDATE alerts SET isArmed = 1, rearmsAtMs = NULL
+      `UPDATE alerts INDEXED BY alerts_by_threshold SET isArmed = 1, rearmsAtMs = NULL
        WHERE ${ACTIVE_ALERTS_SQL} AND isArmed = 0 AND ${rearmSql}`,
       { symbol, kind, key },
     );

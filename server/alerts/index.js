@@ -40,8 +40,8 @@ export function registerAlerts(context, { investor: router }) {
   });
 
   router.delete('/alerts/:id', async ({ session, params }, response) => {
-    const { id } = requireUserAlert(context, session.userId, params.id);
-    await db.write(() => db.run('DELETE FROM alerts WHERE id = ?', id));
+    const alert = requireUserAlert(context, session.userId, params.id);
+    await db.write(() => db.run('DELETE FROM alerts WHERE userId = :userId AND id = :id', alert));
     response.status(204).end();
   });
 

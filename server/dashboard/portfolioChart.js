@@ -1,7 +1,8 @@
 // Each point is valued by index look-ups, so the cost depends on the number of points and symbols,
 // and not on the length of the history.
-import { isAssetMarketOpen } from '../../domain/assets.js';
-import { getEndOfDayMs } from '../../domain/calendar.js';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { isToken } from '../../domain/assets.js';
+import { getEndOfDayMs, isStockMarketOpen } from '../../domain/calendar.js';
 import {
   DAY_MS,
   MINUTE_MS,
@@ -23,6 +24,7 @@ import {
 } from './valuation.js';
 
 const MAX_SAMPLE_COUNT = 78;
+const POINTS_PER_SLICE = 10;
 const INTRADAY_STEP_MS = 5 * MINUTE_MS;
 const RANGES = {
   '1D': { duration: { days: 1 }, isIntraday: true },
@@ -57,58 +59,65 @@ function listHeldAssets(context, userId, startAt) {
   return rows.map(({ symbol }) => findAsset(context, symbol)).filter(({ tradable }) => tradable);
 }
 
-function listDailyPoints(context, { accounts, baselineDate }) {
+function listDailySamples(context, baselineDate) {
   const today = getNewYorkDate(context.clock.now());
   const utcMidnightsMs = listTimesMs(Date.parse(baselineDate), Date.parse(today), DAY_MS);
-  const points = sampleEvenly(utcMidnightsMs, MAX_SAMPLE_COUNT).map((midnightMs) => {
+  return sampleEvenly(utcMidnightsMs, MAX_SAMPLE_COUNT).map((midnightMs) => {
     const date = toIsoTime(midnightMs).slice(0, 10);
     const findPrice = (symbol) => findClose(context, symbol, date);
-    const endAt = toIsoTime(getEndOfDayMs(date));
-    return serializeValuation(date, valuePortfolio(context, accounts, endAt, findPrice));
+    return { at: date, isoTime: toIsoTime(getEndOfDayMs(date)), findPrice };
   });
-  return [...points, serializeValuation(today, valuePortfolioNow(context, accounts))];
 }
 
-async function listIntradayPoints(context, { accounts, assets, startAt, findStartPrice }) {
+async function listIntradaySamples(context, { assets, startAt, findStartPrice }) {
   const pricesBySymbol = new Map();
   await Promise.all(
     assets.map(async ({ symbol }) => {
       const prices = await listIntradayPrices(context, symbol);
-      pricesBySymbol.set(
-        symbol,
-        prices.filter(({ at }) => at > startAt),
-      );
+      const pricesInRange = prices.filter(({ at }) => at > startAt);
+      pricesBySymbol.set(symbol, pricesInRange);
     }),
   );
 
   // Hours in which nothing held can trade are left out, as they are on a price chart.
   const isCharted = (timeMs, index) =>
-    index === 0 || assets.length === 0 || assets.some((asset) => isAssetMarketOpen(asset, timeMs));
+    index === 0 || assets.length === 0 || assets.some(isToken) || isStockMarketOpen(timeMs);
   const timesMs = listTimesMs(Date.parse(startAt), context.clock.now(), INTRADAY_STEP_MS);
-  const points = sampleEvenly(timesMs.filter(isCharted), MAX_SAMPLE_COUNT).map((timeMs) => {
+  return sampleEvenly(timesMs.filter(isCharted), MAX_SAMPLE_COUNT).map((timeMs) => {
     const isoTime = toIsoTime(timeMs);
     const findPrice = (symbol) =>
       pricesBySymbol.get(symbol)?.findLast(({ at }) => at <= isoTime)?.price ??
       findStartPrice(symbol);
-    return serializeValuation(isoTime, valuePortfolio(context, accounts, isoTime, findPrice));
+    return { at: isoTime, isoTime, findPrice };
   });
-  return [...points, serializeValuation(getNowIso(context), valuePortfolioNow(context, accounts))];
 }
 
-/** Resolves to { at, valueCents, netDepositCents } points, from the start of `range` to now. */
-export async function listPortfolioPoints(context, userId, range) {
+/** Resolves to { at, isoTime, findPrice } for each past point. `at` is a date in daily ranges. */
+async function listSamples(context, { userId, accounts, range }) {
   const { duration, isIntraday } = RANGES[range];
-  const accounts = listUserAccounts(context, userId);
   const baselineDate = getBaselineDate(context, accounts, duration);
   const startAt = toIsoTime(getEndOfDayMs(baselineDate));
   const assets = listHeldAssets(context, userId, startAt);
 
   if (range === '1D') {
     const findStartPrice = (symbol) => findDayStartPrice(context, symbol);
-    return listIntradayPoints(context, { accounts, assets, startAt, findStartPrice });
+    return listIntradaySamples(context, { assets, startAt, findStartPrice });
   }
   await Promise.all(assets.map(({ symbol }) => ensureAnyHistory(context, symbol)));
-  if (!isIntraday) return listDailyPoints(context, { accounts, baselineDate });
+  if (!isIntraday) return listDailySamples(context, baselineDate);
   const findStartPrice = (symbol) => findClose(context, symbol, baselineDate);
-  return listIntradayPoints(context, { accounts, assets, startAt, findStartPrice });
+  return listIntradaySamples(context, { assets, startAt, findStartPrice });
+}
+
+/** Resolves to { at, valueCents, netDepositCents } points, from the start of `range` to now. */
+export async function listPortfolioPoints(context, userId, range) {
+  const accounts = listUserAccounts(context, userId);
+  const samples = await listSamples(context, { userId, accounts, range });
+  const points = [];
+  for (const { at, isoTime, findPrice } of samples) {
+    points.push(serializeValuation(at, valuePortfolio(context, accounts, isoTime, findPrice)));
+    if (points.length % POINTS_PER_SLICE === 0) await yieldToEventLoop();
+  }
+  const now = RANGES[range].isIntraday ? getNowIso(context) : getNewYorkDate(context.clock.now());
+  return [...points, serializeValuation(now, valuePortfolioNow(context, accounts))];
 }

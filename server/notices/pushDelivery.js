@@ -4,7 +4,7 @@ import { serializeNotice } from './inbox.js';
 import { getNoticeSetting } from './noticeSettings.js';
 
 export const PUSH_JOB_NAME = 'push-notices';
-const NOTICES_PER_BATCH = 200;
+const NOTICES_PER_BATCH = 100;
 
 function listUndeliveredNotices({ db }) {
   return db.all(

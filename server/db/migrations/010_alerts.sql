@@ -1,12 +1,13 @@
+-- Rows are stored in order of level, so the alerts that one quote crosses share a few pages.
 CREATE TABLE alerts (
-  id TEXT PRIMARY KEY,
+  id TEXT NOT NULL,
   userId TEXT NOT NULL REFERENCES users,
   symbol TEXT NOT NULL REFERENCES assets,
   kind TEXT NOT NULL
     CHECK (kind IN ('signal_change', 'price_above', 'price_below', 'day_move_pct')),
   threshold TEXT,
-  -- threshold, encoded so that text order is exact numeric order.
-  thresholdKey TEXT,
+  -- threshold, encoded so that text order is exact numeric order. Empty for a signal alert.
+  thresholdKey TEXT NOT NULL,
   active INTEGER NOT NULL,
   -- Only an armed alert fires. A price alert is armed again when the price crosses back.
   isArmed INTEGER NOT NULL,
@@ -14,10 +15,11 @@ CREATE TABLE alerts (
   rearmsAtMs INTEGER,
   lastFiredAt TEXT,
   createdAt TEXT NOT NULL,
+  PRIMARY KEY (symbol, kind, thresholdKey, id),
   CHECK ((threshold IS NULL) = (kind = 'signal_change'))
-) STRICT;
+) STRICT, WITHOUT ROWID;
 
-CREATE INDEX alerts_by_user ON alerts (userId, id);
+CREATE UNIQUE INDEX alerts_by_user ON alerts (userId, id);
 CREATE INDEX alerts_by_threshold ON alerts (symbol, kind, active, isArmed, thresholdKey);
 CREATE INDEX alerts_by_rearm_time ON alerts (symbol, rearmsAtMs) WHERE rearmsAtMs IS NOT NULL;
 
