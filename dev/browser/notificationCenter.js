@@ -70,8 +70,11 @@ export const notificationCenter = {
     document.dispatchEvent(new Event('visibilitychange'));
   },
 
+  /** A test sets window.launchNotice to start the app as a press on that notification would. */
   onPress(handler) {
     pressHandlers.add(handler);
+    if (window.launchNotice) handler(window.launchNotice);
+    delete window.launchNotice;
     return () => pressHandlers.delete(handler);
   },
 

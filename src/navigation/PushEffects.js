@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
-import { useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { useIsOnline } from '../hooks/useIsOnline.js';
 import { useOpenNotice } from '../screens/inbox/useOpenNotice.js';
 import { useServices } from '../services/services.js';
 import { noticesApi } from '../store/api/noticesApi.js';
+import { selectSessionUser } from '../store/sessionSlice.js';
 
 const DEVICE_TOKEN_KEY = 'device-token';
 
@@ -27,12 +29,22 @@ function createPushLink({ liveConnection, deviceInfo }, dispatch) {
   };
 }
 
+function useIsNavigationReady() {
+  const navigation = useNavigation();
+  return useSyncExternalStore(
+    (listener) => navigation.addListener('ready', listener),
+    navigation.isReady,
+  );
+}
+
 /** Registers the device, shows incoming notices, and opens the one that the user taps. */
 export function PushEffects() {
   const dispatch = useDispatch();
   const services = useServices();
   const isOnline = useIsOnline();
   const openNotice = useOpenNotice();
+  const isApproved = useSelector((state) => selectSessionUser(state)?.kycState === 'approved');
+  const canOpenNotices = useIsNavigationReady() && isApproved;
   const [pushService] = useState(() =>
     services.createPushService(createPushLink(services, dispatch)),
   );
@@ -52,6 +64,10 @@ export function PushEffects() {
     [services, pushService],
   );
 
-  useEffect(() => services.notificationCenter.onPress(openNotice), [services, openNotice]);
+  // The press that launched the app is delivered on subscribing, so its screen must exist by then.
+  useEffect(() => {
+    if (canOpenNotices) return services.notificationCenter.onPress(openNotice);
+  }, [services, openNotice, canOpenNotices]);
+
   return null;
 }

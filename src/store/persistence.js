@@ -36,6 +36,7 @@ export function addPersistenceListeners(startListening, services) {
       // Waits for the screens to unmount, because a mounted query refetches after a reset.
       await delay(0);
       dispatch(api.util.resetApiState());
+      dispatch(preferencesChanged({ selectedAccountId: null }));
       await Promise.all([
         services.secureStorage.removeItem(SESSION_KEY),
         clearOfflineCache(services),
