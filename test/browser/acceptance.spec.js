@@ -1,4 +1,5 @@
 // The twelve acceptance checks of the product specification, against the real server.
+import { listShownNoticeTitles } from './support/alerts.js';
 import { expect, test } from './support/fixtures.js';
 import {
   LESSON_TITLE,
@@ -149,6 +150,39 @@ for (const [taxYear, contributedCents] of [
     });
   });
 }
+
+test('10. Price alert: one push on crossing, and no second within 24 hours', async ({
+  page,
+  stack,
+  app,
+}) => {
+  const { email } = await openWithCash(stack, app);
+  await app.openAsset('INTC', 'Intel');
+  await app.tapButton('Set alert');
+  await app.fillField('Price in dollars', '50');
+  await app.tapButton('Save alert');
+  await app.tapButton('Allow');
+  await expect(app.getText('Alert saved')).toBeVisible();
+
+  await stack.sandbox.post('/quotes', { symbol: 'INTC', price: '50.10' });
+  await expect(app.getButton('Notification: INTC rose above $50.00')).toBeVisible();
+
+  await stack.sandbox.post('/clock', { now: '2027-01-08T14:59:00Z' });
+  await stack.sandbox.post('/quotes', { symbol: 'INTC', price: '51' });
+  expect((await stack.sandbox.get(`/pushes?email=${email}`)).items).toHaveLength(1);
+  expect(await listShownNoticeTitles(page)).toEqual(['INTC rose above $50.00']);
+});
+
+test('11. Offline: the banner shows and Buy is disabled', async ({ context, stack, app }) => {
+  await openWithCash(stack, app);
+  await app.openAsset('INTC', 'Intel');
+  await expect(app.getButton('Buy')).toBeEnabled();
+
+  await context.setOffline(true);
+  await expect(app.getText("You're offline")).toBeVisible();
+  await expect(app.getButton('Buy')).toBeDisabled();
+  await expect(app.getText('$30.42').first()).toBeVisible();
+});
 
 test('12. Lesson progress: 91 of 100 seconds completes a lesson, which resumes there', async ({
   stack,
