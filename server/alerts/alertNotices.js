@@ -2,12 +2,12 @@ import { getDayMovePct } from '../../domain/alerts.js';
 import { formatAssetLabel } from '../../domain/assets.js';
 import { NOT_ADVICE } from '../../domain/disclosures.js';
 import { formatPercent, formatPrice } from '../../domain/formatNumber.js';
+import { METER_LABELS } from '../../domain/meter.js';
 import { publishToUser } from '../live/publish.js';
 import { getAssetSummary } from '../market/assets.js';
 import { createNotice } from '../notices/createNotice.js';
 
 export const ALERT_NOTICES_JOB_NAME = 'create-alert-notices';
-const METER_LABELS = { buy: 'Buy', hold: 'Hold', sell: 'Sell' };
 const FIRINGS_PER_WRITE = 100;
 
 const describePrice = ({ asset, price }) => `${asset.name} is at ${formatPrice(price)}.`;

@@ -79,7 +79,5 @@ export function checkQuoteAlerts(context, quotes) {
 }
 
 export function checkSignalAlerts(context, { symbol, previousLabel, label }) {
-  // A first score is no change, and neither is the loss of one.
-  if (!previousLabel || !label) return;
   fireAlerts(context, 'TRUE', { symbol, kind: 'signal_change', cause: { previousLabel, label } });
 }

@@ -27,11 +27,16 @@ function findOldestOpenBuy({ db }, userId) {
   );
 }
 
+function findMeterLabel({ db }, symbol) {
+  return db.get('SELECT label FROM meter_scores WHERE symbol = ?', symbol)?.label;
+}
+
 function listUserInsights(context, userId, positions, interestCents) {
   const insights = listInsights({
     positions: positions.map(({ symbol, valueCents }) => ({
       asset: findAsset(context, symbol),
       valueCents,
+      meterLabel: findMeterLabel(context, symbol),
     })),
     oldestOpenBuy: findOldestOpenBuy(context, userId),
     interestCents,

@@ -1,7 +1,7 @@
 import { formatDateTime } from '../../domain/formatTime.js';
 
 const FOOTER =
-  'We email you when the Truepenny app is not there to tell you. To change that, open Account, then Notifications.';
+  'We email you when the Truepenny app is closed or its notifications are off. To change that, open Account, then Notifications.';
 
 /** Builds { subject, text } from the newest of `totalCount` notices, newest first. */
 export function buildNoticeEmail(notices, totalCount) {

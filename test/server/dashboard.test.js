@@ -148,6 +148,20 @@ describe('chart', () => {
 });
 
 describe('insights', () => {
+  test('a holding that the meter rates Sell is pointed out', async (t) => {
+    const { stack, api, executeTrade } = await startInvestorScenario(t);
+    const { db, scheduler } = stack.context;
+    await executeTrade({ quantity: '1', price: '30' });
+    await scheduler.stop();
+    await db.write(() =>
+      db.run("REPLACE INTO meter_scores VALUES ('INTC', -40, 'sell', '', '{}')"),
+    );
+    assert.deepEqual(await listInsightTexts(api), [
+      'INTC is 100% of your holdings',
+      'You hold INTC, which the meter rates Sell. This is not financial advice.',
+    ]);
+  });
+
   test("they come from the user's holdings, orders and cash", async (t) => {
     const { api, executeTrade, placeOrder, moveClock } = await startInvestorScenario(t);
     await executeTrade({ symbol: 'INTC', quantity: '1', price: '30' });
