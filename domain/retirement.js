@@ -55,8 +55,8 @@ export function listGoalRefusals(goal, { nowMs, yearlyLimitCents }) {
   ].filter(Boolean);
 }
 
-function addIssue(context, message, path = []) {
-  context.addIssue({ code: 'custom', message, path });
+function addIssue(context, message) {
+  context.addIssue(message);
   return z.NEVER;
 }
 
@@ -65,32 +65,36 @@ const typedCentsSchema = z.string().transform((text, context) => {
   return error ? addIssue(context, error) : cents;
 });
 
+const typedYearSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{4}$/, YEAR_MESSAGE)
+  .transform(Number);
+
 const typedPercentSchema = z.string().transform((text, context) => {
   const numberText = text.replace(/%\s*$/, '');
   const { value, error } = parseTypedAmount(numberText, { maxDecimals: RETURN_DECIMALS });
   return error ? addIssue(context, error) : value;
 });
 
-/** Parses the goal form's text into a goal. `limits` is as for listGoalRefusals. */
-export function createGoalFormSchema(limits) {
-  return z
-    .object({
-      targetCents: typedCentsSchema,
-      targetYear: z
-        .string()
-        .trim()
-        .regex(/^\d{4}$/, YEAR_MESSAGE)
-        .transform(Number),
-      monthlyCents: typedCentsSchema,
-      assumedReturnPct: typedPercentSchema,
-    })
-    .pipe(
-      goalSchema.superRefine((goal, context) => {
-        for (const { message, field } of listGoalRefusals(goal, limits)) {
-          addIssue(context, message, [field]);
-        }
-      }),
-    );
+function addCheck(schema, checkValue) {
+  return schema.transform((value, context) => {
+    const refusal = checkValue(value);
+    return refusal ? addIssue(context, refusal.message) : value;
+  });
+}
+
+/** Parses the goal form's text into a goal. Each field is checked independently. */
+export function createGoalFormSchema({ nowMs, yearlyLimitCents }) {
+  const { targetCents, assumedReturnPct } = goalSchema.shape;
+  return z.object({
+    targetCents: addCheck(typedCentsSchema.pipe(targetCents), checkMaximumAmount),
+    targetYear: addCheck(typedYearSchema, (year) => checkTargetYear(year, nowMs)),
+    monthlyCents: addCheck(typedCentsSchema, (cents) =>
+      checkMonthlyAmount(cents, yearlyLimitCents),
+    ),
+    assumedReturnPct: typedPercentSchema.pipe(assumedReturnPct),
+  });
 }
 
 // An estimate that is never booked, so floats are accurate enough.

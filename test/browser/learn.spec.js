@@ -48,7 +48,7 @@ test('watching keeps the session alive, and a paused video does not', async ({
   await expect(app.getButton('Sign in')).toBeVisible();
 });
 
-test('progress made offline is saved by a retry', async ({ stack, app, page }) => {
+test('progress that failed to save is saved by a retry', async ({ stack, app, page }) => {
   const investor = await startLesson({ stack, app, page });
   await page.route('**/api/lesson-progress', (route) => route.abort());
   await playUntil(page, 20);

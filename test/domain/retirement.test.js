@@ -64,6 +64,14 @@ describe('the goal form', () => {
     assert.deepEqual(schema.parse(TYPED_GOAL), GOAL);
   });
 
+  test('reports a past year while another field is still empty', () => {
+    const { error } = schema.safeParse({ ...TYPED_GOAL, targetYear: '2020', monthlyCents: '' });
+    assert.deepEqual(
+      error.issues.flatMap(({ path }) => path),
+      ['targetYear', 'monthlyCents'],
+    );
+  });
+
   const REFUSALS = [
     ['targetCents', '', 'Enter an amount'],
     ['targetCents', '0', 'Amount must be more than 0'],

@@ -26,7 +26,7 @@ export function playUntil(page, endSec) {
     await video.play();
     while (video.currentTime < targetSec) {
       const remainingSec = Math.floor(targetSec - video.currentTime);
-      video.playbackRate = Math.min(16, Math.max(0.5, remainingSec));
+      video.playbackRate = Math.min(16, Math.max(0.5, remainingSec / 2));
       await new Promise(requestAnimationFrame);
     }
     video.pause();
