@@ -2,15 +2,10 @@ import { z } from 'zod';
 import { isOrderOpen } from '../../domain/orderProgress.js';
 import { orderRequestSchema } from '../../domain/orderRequest.js';
 import { SECOND_MS } from '../../domain/time.js';
-import { ApiError, requireFound } from '../http/errors.js';
-import {
-  createRecordOnce,
-  findIdempotencyRecord,
-  readIdempotencyKey,
-} from '../http/idempotency.js';
+import { ApiError } from '../http/errors.js';
 import { createPage, pageQuerySchema } from '../http/paging.js';
+import { addSubmissionRoutes } from '../http/submissionRoutes.js';
 import { parseInput } from '../http/validation.js';
-import { requireApprovedIdentity } from '../auth/sessionGuard.js';
 import { handleOrderFilled } from './bookFill.js';
 import { handleCommandNotProcessed, requestCancel } from './cancelOrder.js';
 import { handleOrderClosed } from './closeOrder.js';
@@ -35,20 +30,12 @@ function cancelUserOrder(context, userId, orderId) {
 }
 
 function addOrderRoutes(context, router) {
-  router.post('/orders', requireApprovedIdentity, async (request, response) => {
-    const { userId } = request.session;
-    const key = readIdempotencyKey(request);
-    const input = parseInput(orderRequestSchema, request.body);
-    const order = await context.db.write(() =>
-      createRecordOnce(context, {
-        userId,
-        key,
-        input,
-        createRecord: () => placeOrder(context, userId, input),
-        findRecord: (orderId) => findOrder(context, orderId),
-      }),
-    );
-    response.status(201).json(serializeOrder(context, order));
+  addSubmissionRoutes(context, router, {
+    kind: 'order',
+    schema: orderRequestSchema,
+    createRecord: placeOrder,
+    findRecord: findOrder,
+    serializeRecord: serializeOrder,
   });
 
   router.get('/orders', ({ session, query }, response) => {
@@ -65,17 +52,6 @@ function addOrderRoutes(context, router) {
   router.delete('/orders/:id', async ({ session, params }, response) => {
     const order = await context.db.write(() => cancelUserOrder(context, session.userId, params.id));
     response.json(serializeOrder(context, order));
-  });
-
-  // Tells an app that lost the reply whether its order was placed, without placing it.
-  router.get('/order-submissions/:key', ({ session, params }, response) => {
-    const record = requireFound(
-      findIdempotencyRecord(context, session.userId, params.key),
-      'order',
-    );
-    response.json(
-      serializeOrder(context, requireUserOrder(context, session.userId, record.recordId)),
-    );
   });
 }
 

@@ -1,13 +1,8 @@
 import { z } from 'zod';
 import { scheduleRequestSchema } from '../../domain/schedules.js';
 import { MINUTE_MS } from '../../domain/time.js';
-import { requireApprovedIdentity } from '../auth/sessionGuard.js';
-import {
-  createRecordOnce,
-  findIdempotencyRecord,
-  readIdempotencyKey,
-} from '../http/idempotency.js';
 import { createOffsetPage, offsetPageQuerySchema } from '../http/paging.js';
+import { addSubmissionRoutes } from '../http/submissionRoutes.js';
 import { parseInput } from '../http/validation.js';
 import { cancelSchedule, createSchedule, updateSchedule } from './editSchedule.js';
 import { pauseAfterRepeatedFailures, pauseSchedulesOfBank } from './pauseSchedule.js';
@@ -29,25 +24,12 @@ function addScheduleRoutes(context, router) {
     response.json(createOffsetPage(schedules, paging, serializeSchedule));
   });
 
-  router.post('/schedules', requireApprovedIdentity, async (request, response) => {
-    const { userId } = request.session;
-    const key = readIdempotencyKey(request);
-    const input = parseInput(scheduleRequestSchema, request.body);
-    const schedule = await context.db.write(() =>
-      createRecordOnce(context, {
-        userId,
-        key,
-        input,
-        createRecord: () => createSchedule(context, userId, input),
-        findRecord: (scheduleId) => findSchedule(context, scheduleId),
-      }),
-    );
-    response.status(201).json(serializeSchedule(schedule));
-  });
-
-  router.get('/schedule-submissions/:key', ({ session: { userId }, params }, response) => {
-    const record = findIdempotencyRecord(context, userId, params.key);
-    response.json(serializeSchedule(requireUserSchedule(context, userId, record?.recordId)));
+  addSubmissionRoutes(context, router, {
+    kind: 'schedule',
+    schema: scheduleRequestSchema,
+    createRecord: createSchedule,
+    findRecord: findSchedule,
+    serializeRecord: (_context, schedule) => serializeSchedule(schedule),
   });
 
   router.patch('/schedules/:id', async ({ session, params, body }, response) => {

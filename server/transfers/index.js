@@ -1,14 +1,8 @@
 import { listOpenTaxYears } from '../../domain/ira.js';
 import { transferRequestSchema } from '../../domain/transfers.js';
 import { requireApprovedIdentity } from '../auth/sessionGuard.js';
-import { requireFound } from '../http/errors.js';
-import {
-  createRecordOnce,
-  findIdempotencyRecord,
-  readIdempotencyKey,
-  revokeIdempotencyKey,
-} from '../http/idempotency.js';
 import { createPage, pageQuerySchema } from '../http/paging.js';
+import { addSubmissionRoutes } from '../http/submissionRoutes.js';
 import { parseInput } from '../http/validation.js';
 import { createTransfer } from './createTransfer.js';
 import { handleTransferEnded } from './endTransfer.js';
@@ -21,20 +15,12 @@ import {
 import { proposeTransferOutcome } from './unreadableOutcome.js';
 
 export function registerTransfers(context, { investor: router }) {
-  router.post('/transfers', requireApprovedIdentity, async (request, response) => {
-    const { userId } = request.session;
-    const key = readIdempotencyKey(request);
-    const input = parseInput(transferRequestSchema, request.body);
-    const transfer = await context.db.write(() =>
-      createRecordOnce(context, {
-        userId,
-        key,
-        input,
-        createRecord: () => createTransfer(context, userId, input),
-        findRecord: (transferId) => findTransfer(context, transferId),
-      }),
-    );
-    response.status(201).json(serializeTransfer(context, transfer));
+  addSubmissionRoutes(context, router, {
+    kind: 'transfer',
+    schema: transferRequestSchema,
+    createRecord: createTransfer,
+    findRecord: findTransfer,
+    serializeRecord: serializeTransfer,
   });
 
   router.get('/transfers', ({ session, query }, response) => {
@@ -43,18 +29,6 @@ export function registerTransfers(context, { investor: router }) {
     response.json(
       createPage(transfers, paging, (transfer) => serializeTransfer(context, transfer)),
     );
-  });
-
-  // Tells an app that lost the reply whether its transfer was made, without making it.
-  router.get('/transfer-submissions/:key', ({ session, params }, response) => {
-    const record = findIdempotencyRecord(context, session.userId, params.key);
-    const transfer = requireFound(record && findTransfer(context, record.recordId), 'transfer');
-    response.json(serializeTransfer(context, transfer));
-  });
-
-  router.delete('/transfer-submissions/:key', async ({ session, params }, response) => {
-    await context.db.write(() => revokeIdempotencyKey(context, session.userId, params.key));
-    response.status(204).end();
   });
 
   router.get('/ira-contributions', requireApprovedIdentity, ({ session }, response) => {

@@ -41,3 +41,15 @@ test('reopening the app after a lost request offers to resend it', async ({ page
   await app.tapButton('Try again');
   await expectOneOrder(app, investor);
 });
+
+test('a discarded order is refused if it arrives late', async ({ page, stack, app }) => {
+  const lostRequest = page.waitForRequest('**/api/orders');
+  const investor = await confirmWithoutReply({ page, stack, app }, { reachesServer: false });
+  await page.reload();
+  await app.tapButton('Discard');
+  await expect(app.getText(/your last order/i)).toBeHidden();
+
+  const lateReply = await page.request.fetch(await lostRequest);
+  expect(lateReply.status()).toBe(409);
+  expect((await investor.api.get('/orders')).items).toEqual([]);
+});

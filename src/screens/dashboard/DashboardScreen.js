@@ -9,6 +9,7 @@ import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { InboxButton } from '../inbox/InboxButton.js';
 import { UnansweredOrderBanner } from '../ticket/UnansweredOrderBanner.js';
+import { UnansweredTransferBanner } from '../transfers/UnansweredTransferBanner.js';
 import { CashCard } from './CashCard.js';
 import { HoldingsByAccount } from './HoldingsByAccount.js';
 import { InsightCard } from './InsightCard.js';
@@ -73,6 +74,7 @@ export function DashboardScreen({ navigation }) {
   return (
     <Screen title="Truepenny" leading={logo} actions={actions} isRefreshable>
       <UnansweredOrderBanner />
+      <UnansweredTransferBanner />
       <QueryView query={query} skeleton={<DashboardSkeleton />}>
         {(data) => <Dashboard {...data} />}
       </QueryView>

@@ -1,4 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
 import { previewOrder } from '../../../domain/orderPreview.js';
 import { describeOrder } from '../../../domain/orderText.js';
 import { AssetAvatar } from '../../components/AssetIdentity.js';
@@ -8,26 +7,14 @@ import { NotInsuredNotice } from '../../components/FdicDisclosure.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
-import { isRefusal, useIdempotentSubmit } from '../../hooks/useIdempotentSubmit.js';
+import { useIdempotentSubmit } from '../../hooks/useIdempotentSubmit.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { ROUTES } from '../../navigation/routes.js';
-import { usePlaceOrderMutation } from '../../store/api/ordersApi.js';
+import { ROUTES, removeRoutes } from '../../navigation/routes.js';
 import { OrderEstimate } from './OrderEstimate.js';
 import { MarketableLimitWarning, ReviewDetails } from './ReviewDetails.js';
 import { TicketDataLoader } from './TicketDataLoader.js';
 import { useAddCashAction } from './TicketRefusals.js';
 import { useTicketMarket } from './useTicketMarket.js';
-
-// Back from the order's status must not return to a ticket that could place it again.
-function replaceTicketWithOrder(navigation, orderId) {
-  navigation.dispatch((state) => {
-    const routes = [
-      ...state.routes.filter(({ name }) => name !== ROUTES.ticket && name !== ROUTES.orderReview),
-      { name: ROUTES.order, params: { orderId } },
-    ];
-    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-  });
-}
 
 function RefusalBanner({ navigation, refusal, accountId }) {
   const addCashAction = useAddCashAction(refusal, accountId);
@@ -48,23 +35,21 @@ function RefusalBanner({ navigation, refusal, accountId }) {
 function OrderReview({ navigation, asset, request }) {
   const isOnline = useIsOnline();
   const market = useTicketMarket(asset, request.accountId);
-  const [placeOrder] = usePlaceOrderMutation();
-  const { submit, isSubmitting, error, isUnanswered } = useIdempotentSubmit(
-    'order',
-    request,
-    placeOrder,
-  );
+  const submission = useIdempotentSubmit('order', request);
+  const { submit, isSubmitting, isUnanswered, needsRetry, error } = submission;
 
   const preview = previewOrder({ ...market, request });
   // Once sent, the order may already hold its cash, and the preview would count it twice.
   const mayBePlaced = isSubmitting || isUnanswered;
   const previewRefusal = mayBePlaced ? null : preview.refusal;
-  const refusal = isRefusal(error) ? error : previewRefusal;
-  const needsRetry = !isSubmitting && !refusal && (isUnanswered || error !== null);
+  const refusal = submission.refusal ?? previewRefusal;
 
   async function confirmOrder() {
     const order = await submit();
-    if (order) replaceTicketWithOrder(navigation, order.id);
+    if (!order) return;
+    // Back from the order's status must not return to a ticket that could place it again.
+    const orderRoute = { name: ROUTES.order, params: { orderId: order.id } };
+    removeRoutes(navigation, [ROUTES.ticket, ROUTES.orderReview], [orderRoute]);
   }
 
   const footer = (

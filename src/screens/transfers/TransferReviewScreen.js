@@ -2,13 +2,9 @@ import { Banner, ErrorBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Screen } from '../../components/Screen.js';
 import { useToast } from '../../components/Toast.js';
-import { isRefusal, useIdempotentSubmit } from '../../hooks/useIdempotentSubmit.js';
+import { useIdempotentSubmit } from '../../hooks/useIdempotentSubmit.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES, removeRoutes } from '../../navigation/routes.js';
-import {
-  useCreateScheduleMutation,
-  useCreateTransferMutation,
-} from '../../store/api/transfersApi.js';
 import { TransferDataLoader } from './TransferDataLoader.js';
 import { TransferSummary } from './TransferSummary.js';
 import { describeTransfer } from './transferText.js';
@@ -16,16 +12,8 @@ import { describeTransfer } from './transferText.js';
 function TransferReview({ navigation, kind, request, direction }) {
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const [createTransfer] = useCreateTransferMutation();
-  const [createSchedule] = useCreateScheduleMutation();
   const isSchedule = kind === 'schedule';
-  const { submit, isSubmitting, error, isUnanswered } = useIdempotentSubmit(
-    kind,
-    request,
-    isSchedule ? createSchedule : createTransfer,
-  );
-  const refusal = isRefusal(error) ? error : null;
-  const needsRetry = !isSubmitting && !refusal && (isUnanswered || error !== null);
+  const { submit, isSubmitting, needsRetry, refusal, error } = useIdempotentSubmit(kind, request);
 
   async function confirmTransfer() {
     if (!(await submit())) return;

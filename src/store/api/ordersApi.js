@@ -9,19 +9,6 @@ export const ordersApi = api.injectEndpoints({
     }),
     getOrders: build.infiniteQuery({ ...createPagedQuery('/orders'), providesTags: ['Orders'] }),
     getOrder: build.query({ query: (orderId) => `/orders/${orderId}`, providesTags: ['Orders'] }),
-    getSubmittedOrder: build.query({
-      query: (idempotencyKey) => `/order-submissions/${idempotencyKey}`,
-      providesTags: ['Orders'],
-    }),
-    placeOrder: build.mutation({
-      query: ({ key, request }) => ({
-        url: '/orders',
-        method: 'POST',
-        headers: { 'Idempotency-Key': key },
-        body: request,
-      }),
-      invalidatesTags: ['Orders', 'Balances'],
-    }),
     cancelOrder: build.mutation({
       query: (orderId) => ({ url: `/orders/${orderId}`, method: 'DELETE' }),
       invalidatesTags: ['Orders', 'Balances'],
@@ -33,7 +20,5 @@ export const {
   useGetOpenOrdersQuery,
   useGetOrdersInfiniteQuery,
   useGetOrderQuery,
-  useGetSubmittedOrderQuery,
-  usePlaceOrderMutation,
   useCancelOrderMutation,
 } = ordersApi;

@@ -5,15 +5,6 @@ function createListQuery(url) {
   return { query: () => url, transformResponse: ({ items }) => items, providesTags: ['Transfers'] };
 }
 
-function createIdempotentPost(url) {
-  return ({ key, request }) => ({
-    url,
-    method: 'POST',
-    headers: { 'Idempotency-Key': key },
-    body: request,
-  });
-}
-
 export const transfersApi = api.injectEndpoints({
   endpoints: (build) => ({
     getBankLinks: build.query(createListQuery('/bank-links')),
@@ -22,23 +13,6 @@ export const transfersApi = api.injectEndpoints({
     getTransfers: build.infiniteQuery({
       ...createPagedQuery('/transfers'),
       providesTags: ['Transfers'],
-    }),
-    /** `kind` is 'transfer' or 'schedule'. A 404 means that the request never arrived. */
-    getSubmittedTransfer: build.query({
-      query: ({ kind, key }) => `/${kind}-submissions/${key}`,
-      providesTags: ['Transfers'],
-    }),
-    revokeSubmission: build.mutation({
-      query: (key) => ({ url: `/transfer-submissions/${key}`, method: 'DELETE' }),
-      invalidatesTags: ['Transfers'],
-    }),
-    createTransfer: build.mutation({
-      query: createIdempotentPost('/transfers'),
-      invalidatesTags: ['Transfers', 'Balances'],
-    }),
-    createSchedule: build.mutation({
-      query: createIdempotentPost('/schedules'),
-      invalidatesTags: ['Transfers'],
     }),
     updateSchedule: build.mutation({
       query: ({ id, ...body }) => ({ url: `/schedules/${id}`, method: 'PATCH', body }),
@@ -60,10 +34,6 @@ export const {
   useGetSchedulesQuery,
   useGetIraContributionsQuery,
   useGetTransfersInfiniteQuery,
-  useGetSubmittedTransferQuery,
-  useRevokeSubmissionMutation,
-  useCreateTransferMutation,
-  useCreateScheduleMutation,
   useUpdateScheduleMutation,
   useCancelScheduleMutation,
   useRemoveBankLinkMutation,
