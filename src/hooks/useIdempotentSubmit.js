@@ -7,7 +7,7 @@ import { saveSubmission, selectSubmission } from '../store/submissionsSlice.js';
 // Only these prove that no attempt with the key succeeded. A 401 or 429 precedes the key's lookup.
 const REFUSAL_STATUSES = [400, 403, 404, 409, 422];
 
-function isRefusal(error) {
+export function isRefusal(error) {
   return REFUSAL_STATUSES.includes(error?.status);
 }
 
