@@ -1,9 +1,8 @@
 import { scalePriceForSplit } from '../../domain/decimal.js';
 import { findAsset } from '../market/assets.js';
 import { findQuote, storeQuotes } from '../market/quotes.js';
-import { requestCancel } from '../orders/cancelOrder.js';
 import { InvalidEventError } from '../partner/errors.js';
-import { applyPendingSplits } from './pendingSplits.js';
+import { SPLIT_JOB_NAME, processSplitBatch } from './pendingSplits.js';
 
 export function requireEventAsset(context, { symbol }) {
   const asset = findAsset(context, symbol);
@@ -20,21 +19,16 @@ function findNextSplit({ db }, symbol) {
 }
 
 function splitPositions(context, split) {
-  const { db } = context;
-  const positions = db.all(
-    `INSERT INTO pending_splits
+  const { db, scheduler } = context;
+  db.run(
+    `INSERT INTO pending_splits (accountId, symbol, splitCount)
      SELECT accountId, symbol, :splitCount FROM holdings WHERE symbol = :symbol AND quantity != '0'
      UNION
-     SELECT accountId, symbol, :splitCount FROM orders WHERE symbol = :symbol AND closedAt IS NULL
-     RETURNING accountId, symbol`,
+     SELECT accountId, symbol, :splitCount FROM orders WHERE symbol = :symbol AND closedAt IS NULL`,
     split,
   );
-  const openOrders = db.all(
-    'SELECT * FROM orders WHERE symbol = :symbol AND closedAt IS NULL',
-    split,
-  );
-  for (const order of openOrders) requestCancel(context, order, 'split');
-  for (const position of positions) applyPendingSplits(context, position);
+  processSplitBatch(context);
+  db.afterCommit(() => scheduler.triggerJob(SPLIT_JOB_NAME));
 }
 
 function splitQuote(context, { symbol, ratio }) {

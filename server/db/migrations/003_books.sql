@@ -119,9 +119,13 @@ CREATE TABLE pending_splits (
   accountId TEXT NOT NULL REFERENCES accounts,
   symbol TEXT NOT NULL,
   splitCount INTEGER NOT NULL,
+  -- 0 once its open orders have been asked to cancel.
+  isQueued INTEGER NOT NULL DEFAULT 1,
   PRIMARY KEY (accountId, symbol, splitCount),
   FOREIGN KEY (symbol, splitCount) REFERENCES splits
 ) STRICT, WITHOUT ROWID;
+
+CREATE INDEX queued_splits ON pending_splits (isQueued) WHERE isQueued = 1;
 
 CREATE TABLE bank_links (
   id TEXT PRIMARY KEY,
