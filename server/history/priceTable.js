@@ -45,7 +45,7 @@ function findHeader(content) {
     parseRecords(content, { delimiter, to: MAX_HEADER_LINE }).map((record, recordIndex) => {
       const columnIndexes = findColumnIndexes(record);
       const matchCount = Object.values(columnIndexes).filter((index) => index >= 0).length;
-      return { delimiter, recordIndex, columnIndexes, matchCount };
+      return { delimiter, recordIndex, columnIndexes, matchCount, columnCount: record.length };
     }),
   );
   const [header] = candidates.sort((first, second) => second.matchCount - first.matchCount);
@@ -61,15 +61,23 @@ function findHeader(content) {
  * COLUMN_NAMES, the cell's text or null. Rows without a close are left out.
  */
 export function parsePriceTable(content) {
-  const { delimiter, recordIndex, columnIndexes } = findHeader(content);
+  const { delimiter, recordIndex, columnIndexes, columnCount } = findHeader(content);
   const columns = Object.entries(columnIndexes);
-  const rows = parseRecords(content, { delimiter }).map((record, index) => {
-    const row = { lineNumber: index + 1 };
+  const records = parseRecords(content, { delimiter }).slice(recordIndex + 1);
+  const rows = records.map((record, index) => {
+    const row = { lineNumber: recordIndex + index + 2 };
+    if (record.slice(columnCount).some(Boolean)) {
+      throw new PriceFileError(
+        `Line ${row.lineNumber}: ${record.length} cells under a header of ${columnCount}. Quote any value that contains "${delimiter}"`,
+      );
+    }
     for (const [field, columnIndex] of columns) {
       const text = record[columnIndex]?.trim() ?? '';
       row[field] = EMPTY_CELL_PATTERN.test(text) ? null : text;
     }
     return row;
   });
-  return { delimiter, rows: rows.slice(recordIndex + 1).filter((row) => row.close !== null) };
+  // An unadjusted close among adjusted ones would look like a jump in the price.
+  const isAdjusted = rows.some((row) => row.adjustedClose);
+  return { delimiter, rows: rows.filter((row) => row.close && (row.adjustedClose || !isAdjusted)) };
 }
