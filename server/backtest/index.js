@@ -2,11 +2,10 @@ import { z } from 'zod';
 import { BACKTEST_RANGES, getRangeStartDate } from '../../domain/backtestRanges.js';
 import { NOT_ENOUGH_HISTORY } from '../../domain/meter.js';
 import { getCachedResult } from '../history/caches.js';
-import { ensureAnyHistory } from '../history/dailyBars.js';
 import { ApiError } from '../http/errors.js';
 import { parseInput } from '../http/validation.js';
 import { requireAsset } from '../market/assets.js';
-import { describeSource, listSourceAssets } from '../meter/sources.js';
+import { describeSource, ensureAnySourceHistory } from '../meter/sources.js';
 import { runWorkerTask } from '../meter/workerPool.js';
 
 // An empty parameter, as in "?from=&to=", counts as absent.
@@ -55,9 +54,7 @@ export function registerBacktest(context, { investor: router }) {
   router.get('/backtest/:symbol', async (request, response) => {
     const query = parseInput(querySchema, request.query);
     const asset = requireAsset(context, request.params.symbol);
-    await Promise.all(
-      listSourceAssets(context, asset).map(({ symbol }) => ensureAnyHistory(context, symbol)),
-    );
+    await ensureAnySourceHistory(context, asset);
 
     const source = describeSource(context, asset);
     const cacheKey = `backtest:${query.range}:${query.from}:${query.to}:${source.version}`;

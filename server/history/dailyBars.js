@@ -1,12 +1,14 @@
-import { MINUTE_MS } from '../../domain/time.js';
+import { setTimeout } from 'node:timers/promises';
+import { MINUTE_MS, SECOND_MS } from '../../domain/time.js';
 import { findAsset } from '../market/assets.js';
 import { PartnerError } from '../partner/errors.js';
 import { getLatestSessionDate, getStartOfTodayMs } from './barDates.js';
-import { findFirstBarDate, listAppliedSplits, scaleToCurrentUnit } from './barStore.js';
+import { listAppliedSplits, scaleToCurrentUnit } from './barStore.js';
 import { deduplicateCall } from './caches.js';
-import { downloadNewBars, findDownloadState } from './downloadBars.js';
+import { downloadNewBars, findDownloadState, hasCompletedDownload } from './downloadBars.js';
 
 const MISSING_BAR_RETRY_DELAY_MS = 5 * MINUTE_MS;
+const UPDATE_TIMEOUT_MS = 5 * SECOND_MS;
 
 function isUpToDate(context, asset) {
   const state = findDownloadState(context, asset.symbol);
@@ -28,13 +30,20 @@ export async function ensureHistory(context, symbol, { signal } = {}) {
   }
 }
 
-/** Like ensureHistory, but accepts outdated bars while the partner is unavailable. */
+/**
+ * Like ensureHistory, but settles for bars downloaded earlier if the partner fails or is slow.
+ * Resolves to whether the bars are up to date.
+ */
 export async function ensureAnyHistory(context, symbol) {
+  if (isUpToDate(context, findAsset(context, symbol))) return true;
+  const wasDownloaded = hasCompletedDownload(context, symbol);
+  const update = ensureHistory(context, symbol).then(() => true);
+  if (!wasDownloaded) return update;
   try {
-    await ensureHistory(context, symbol);
+    return await Promise.race([update, setTimeout(UPDATE_TIMEOUT_MS, false, { ref: false })]);
   } catch (error) {
-    const hasStoredBars = findFirstBarDate(context, symbol) !== null;
-    if (!(error instanceof PartnerError && hasStoredBars)) throw error;
+    if (error instanceof PartnerError) return false;
+    throw error;
   }
 }
 

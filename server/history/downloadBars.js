@@ -41,6 +41,10 @@ export function findDownloadState({ db }, symbol) {
   );
 }
 
+export function hasCompletedDownload(context, symbol) {
+  return Boolean(findDownloadState(context, symbol)?.checkedAtMs);
+}
+
 /** Stores the partner's bars after the last downloaded one. An interrupted download resumes. */
 export async function downloadNewBars(context, symbol, signal) {
   const { db, partner, clock } = context;

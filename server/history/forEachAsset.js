@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { listAssets } from '../market/assets.js';
-import { findDownloadState } from './downloadBars.js';
+import { hasCompletedDownload } from './downloadBars.js';
 
 const MAX_CONCURRENT_UPDATES = 16;
 
@@ -11,8 +11,7 @@ export async function runForEachTradableAsset(context, signal, task) {
   const limitFirstDownload = pLimit(1);
 
   function queueTask(asset) {
-    const isDownloaded = Boolean(findDownloadState(context, asset.symbol)?.checkedAtMs);
-    const limit = isDownloaded ? limitUpdate : limitFirstDownload;
+    const limit = hasCompletedDownload(context, asset.symbol) ? limitUpdate : limitFirstDownload;
     return limit(() => (signal.aborted ? undefined : task(asset)));
   }
 

@@ -1,9 +1,10 @@
 import { SECOND_MS } from '../../domain/time.js';
 import { deduplicateCall } from '../history/caches.js';
+import { ensureHistory } from '../history/dailyBars.js';
 import { runForEachTradableAsset } from '../history/forEachAsset.js';
 import { requireAsset } from '../market/assets.js';
-import { PartnerError } from '../partner/errors.js';
-import { ensureSourceHistory, isScoreOutdated, updateScores } from './liveScores.js';
+import { isScoreOutdated, updateScores } from './liveScores.js';
+import { ensureAnySourceHistory, listSourceAssets } from './sources.js';
 
 function findStoredJson({ db }, symbol) {
   return db.get('SELECT responseJson FROM meter_scores WHERE symbol = ?', symbol)?.responseJson;
@@ -12,14 +13,10 @@ function findStoredJson({ db }, symbol) {
 /** Recomputes an outdated score. While the partner is unavailable, the stored one stands. */
 async function getScoreJson(context, asset) {
   const { symbol } = asset;
-  if (!isScoreOutdated(context, asset)) return findStoredJson(context, symbol);
-  try {
-    await ensureSourceHistory(context, asset);
-  } catch (error) {
-    const storedJson = findStoredJson(context, symbol);
-    if (error instanceof PartnerError && storedJson) return storedJson;
-    throw error;
-  }
+  const storedJson = findStoredJson(context, symbol);
+  if (!isScoreOutdated(context, asset)) return storedJson;
+  const hasCurrentBars = await ensureAnySourceHistory(context, asset);
+  if (storedJson && !hasCurrentBars) return storedJson;
   const [meterScore] = await deduplicateCall(context, `meter:${symbol}`, () =>
     updateScores(context, [asset]),
   );
@@ -30,7 +27,9 @@ async function updateOutdatedScores(context, signal) {
   const outdatedAssets = [];
   try {
     await runForEachTradableAsset(context, signal, async (asset) => {
-      await ensureSourceHistory(context, asset, { signal });
+      for (const { symbol } of listSourceAssets(context, asset)) {
+        await ensureHistory(context, symbol, { signal });
+      }
       if (isScoreOutdated(context, asset)) outdatedAssets.push(asset);
     });
   } finally {
@@ -41,7 +40,9 @@ async function updateOutdatedScores(context, signal) {
 
 export function registerMeter(context, { investor: router }) {
   router.get('/meter', (_request, response) => {
-    const items = context.db.all('SELECT symbol, score, label FROM meter_scores ORDER BY symbol');
+    const items = context.db
+      .all(`SELECT symbol, score, label FROM meter_scores JOIN assets USING (symbol)
+       WHERE tradable ORDER BY symbol`);
     response.json({ items, next: null });
   });
 

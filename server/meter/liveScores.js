@@ -3,9 +3,8 @@ import { getCurrentOrNextSession } from '../../domain/calendar.js';
 import { NOT_ENOUGH_HISTORY } from '../../domain/meter.js';
 import { HOUR_MS, getNewYorkDate } from '../../domain/time.js';
 import { getNowIso } from '../clock.js';
-import { ensureHistory } from '../history/dailyBars.js';
 import { readModelFile } from './modelFile.js';
-import { describeSource, listSourceAssets } from './sources.js';
+import { describeSource } from './sources.js';
 import { runWorkerTask } from './workerPool.js';
 
 const SCORES_PER_WRITE = 20;
@@ -26,12 +25,6 @@ export function isScoreOutdated(context, asset) {
     asset.symbol,
   );
   return row?.inputVersion !== getInputVersion(context, asset);
-}
-
-export async function ensureSourceHistory(context, asset, options) {
-  for (const { symbol } of listSourceAssets(context, asset)) {
-    await ensureHistory(context, symbol, options);
-  }
 }
 
 /** Each quote as the bar of its day, by symbol. It counts until that day's real bar is stored. */
@@ -57,7 +50,7 @@ function storeScore({ db, events }, meterScore, inputVersion) {
   }
 }
 
-/** Computes and stores the scores of `assets`, whose history must be up to date. Returns them. */
+/** Computes and stores the scores of `assets`, and returns them. */
 export async function updateScores(context, assets) {
   const computedAt = getNowIso(context);
   const inputVersions = assets.map((asset) => getInputVersion(context, asset));

@@ -1,5 +1,6 @@
 import { getLastFinishedDate } from '../history/barDates.js';
 import { getHistoryVersion } from '../history/caches.js';
+import { ensureAnyHistory } from '../history/dailyBars.js';
 import { findAsset } from '../market/assets.js';
 import { getUniverse, listMarketSymbols } from './universes.js';
 
@@ -10,6 +11,14 @@ export function listSourceAssets(context, asset) {
     if (marketAsset) return [asset, marketAsset];
   }
   return [asset];
+}
+
+/** ensureAnyHistory for each source asset. Resolves to whether all are up to date. */
+export async function ensureAnySourceHistory(context, asset) {
+  const results = await Promise.all(
+    listSourceAssets(context, asset).map(({ symbol }) => ensureAnyHistory(context, symbol)),
+  );
+  return results.every(Boolean);
 }
 
 /** Tells a worker which bars to score. `version` changes whenever those bars do. */

@@ -11,8 +11,8 @@ export const TREND_FACTORS = [
   {
     id: 'sma_crossover',
     name: '50-day against 200-day average',
-    aboveText: 'Recent prices top the long-term average',
-    belowText: 'Recent prices trail the long-term average',
+    aboveText: 'Recent average is above long-term',
+    belowText: 'Recent average is below long-term',
     compute: ({ asset }) =>
       asset.getScaledDistance(asset.getMovingAverage(50), asset.getMovingAverage(200)),
   },
