@@ -5,18 +5,25 @@ import { getChangeColor } from '../../components/tones.js';
 import { useTheme } from '../../theme/theme.js';
 import { formatPoints } from './meterFormat.js';
 
-const MAX_BAR_WIDTH = 56;
+const MAX_BAR_WIDTH = 44;
 const BAR_HEIGHT = 6;
 
-/** The bar is drawn to the scale of `largestFactor`. `isDetailed` adds the name and a decimal. */
-export function FactorRow({ factor, largestFactor, isDetailed }) {
+/** Bars compare the factors that vary. The baseline would dwarf them, so it has none. */
+function getBarWidth(factor, sortedFactors) {
+  const varyingFactors = sortedFactors.filter(({ group }) => group !== 'baseline');
+  if (!varyingFactors.includes(factor) || factor.contribution === 0) return 0;
+  return MAX_BAR_WIDTH * Math.abs(factor.contribution / varyingFactors[0].contribution);
+}
+
+/** `isDetailed` adds the factor's name, value and weight, and a decimal place. */
+export function FactorRow({ factor, allFactors, isDetailed }) {
   const { colors } = useTheme();
-  const { name, description, contribution } = factor;
+  const { name, description, value, weight, contribution } = factor;
   const decimals = isDetailed ? 1 : 0;
   const points = Number(contribution.toFixed(decimals));
   const pointsText = formatPoints(points, decimals);
   const barStyle = {
-    width: MAX_BAR_WIDTH * Math.abs(contribution / largestFactor.contribution),
+    width: getBarWidth(factor, allFactors),
     backgroundColor: points > 0 ? colors.gainGraphic : colors.lossGraphic,
   };
 
@@ -26,13 +33,13 @@ export function FactorRow({ factor, largestFactor, isDetailed }) {
         <Text variant="label" weight={isDetailed ? 'medium' : 'regular'}>
           {description}
         </Text>
-        {isDetailed && (
+        {isDetailed && factor.group !== 'baseline' && (
           <Text variant="caption" color="secondary">
-            {name}
+            {`${name}\nValue ${formatPoints(value, 2)} × weight ${formatPoints(weight, 2)}`}
           </Text>
         )}
       </Column>
-      {points !== 0 && <View style={[styles.bar, barStyle]} />}
+      {points !== 0 && barStyle.width > 0 && <View style={[styles.bar, barStyle]} />}
       <Text
         variant="label"
         weight="semiBold"

@@ -29,7 +29,7 @@ function FactorGroup({ group, allFactors }) {
         {group.text}
       </Text>
       {factors.map((factor) => (
-        <FactorRow key={factor.id} factor={factor} largestFactor={allFactors[0]} isDetailed />
+        <FactorRow key={factor.id} factor={factor} allFactors={allFactors} isDetailed />
       ))}
       <Divider />
     </Section>

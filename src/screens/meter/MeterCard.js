@@ -19,6 +19,20 @@ import { useMeterScoreQuery } from './useMeterQueries.js';
 
 const TOP_FACTOR_COUNT = 5;
 
+/** The top factors and one line for the rest, whose rounded points add up to the score. */
+function listTopFactors({ score, factors }) {
+  const topFactors = factors.slice(0, TOP_FACTOR_COUNT);
+  const remainder = {
+    id: 'remainder',
+    description: `The other ${factors.length - TOP_FACTOR_COUNT} factors together`,
+    contribution: topFactors.reduce(
+      (points, { contribution }) => points - Number(contribution.toFixed(0)),
+      score,
+    ),
+  };
+  return [...topFactors, remainder];
+}
+
 function describeTrackRecord({ from, startCents, meter, hold, isSimulated }) {
   const [start, meterEnd, holdEnd] = [startCents, meter.endCents, hold.endCents].map(
     formatWholeDollars,
@@ -56,8 +70,8 @@ function ScoreDetails({ meterScore, onShowBacktest }) {
   return (
     <>
       <ScoreSummary meterScore={meterScore} action={factorsButton} />
-      {factors.slice(0, TOP_FACTOR_COUNT).map((factor) => (
-        <FactorRow key={factor.id} factor={factor} largestFactor={factors[0]} />
+      {listTopFactors(meterScore).map((factor) => (
+        <FactorRow key={factor.id} factor={factor} allFactors={factors} />
       ))}
       <Divider />
       <TrackRecordLink symbol={symbol} onPress={onShowBacktest} />

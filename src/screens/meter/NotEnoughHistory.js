@@ -6,7 +6,7 @@ export function NotEnoughHistory() {
     <Explanation
       icon="timer-sand"
       title={NOT_ENOUGH_HISTORY}
-      text="The AI meter needs about a year of changing prices before it can rate an asset."
+      text="The AI meter needs about a year of changing prices to rate an asset."
     />
   );
 }
