@@ -1,4 +1,5 @@
-import { Activity, useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SECOND_MS } from '../domain/time.js';
 import { Column, Row } from '../src/components/Layout.js';
@@ -26,28 +27,24 @@ function useIdleTimeout() {
   }, [dispatch]);
 }
 
-/** Mounts on its first visit and then keeps its state, so an unsaved lesson survives navigation. */
-function RoutePage({ route, isCurrent }) {
-  const [wasVisited, setWasVisited] = useState(isCurrent);
-  if (isCurrent && !wasVisited) setWasVisited(true);
-  return (
-    <Activity mode={isCurrent ? 'visible' : 'hidden'}>{wasVisited && <route.Page />}</Activity>
-  );
-}
-
 export function ConsoleLayout() {
   const { colors } = useTheme();
   const currentRoute = useCurrentRoute();
+  const mountedRoutes = ROUTES.filter((route) => route === currentRoute || route.isAlwaysMounted);
   useIdleTimeout();
 
   return (
     <Row fill gap={0} align="stretch" style={{ backgroundColor: colors.canvas }}>
       <Sidebar routes={ROUTES} currentRoute={currentRoute} />
       <Column fill role="main">
-        {ROUTES.map((route) => (
-          <RoutePage key={route.hash} route={route} isCurrent={route === currentRoute} />
+        {mountedRoutes.map((route) => (
+          <Column key={route.hash} fill style={route !== currentRoute && styles.hiddenPage}>
+            <route.Page />
+          </Column>
         ))}
       </Column>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ hiddenPage: { display: 'none' } });

@@ -36,7 +36,14 @@ export const ROUTES = [
     countField: 'setAsideEventCount',
     Page: SetAsideEventsPage,
   },
-  { hash: '#lessons', label: 'Lessons', icon: 'school-outline', Page: LessonsPage },
+  {
+    hash: '#lessons',
+    label: 'Lessons',
+    icon: 'school-outline',
+    Page: LessonsPage,
+    // Keeps an unsaved lesson while another page is open.
+    isAlwaysMounted: true,
+  },
   { hash: '#log', label: 'Staff log', icon: 'history', Page: StaffLogPage },
 ];
 
