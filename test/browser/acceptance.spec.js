@@ -1,5 +1,6 @@
 // The twelve acceptance checks of the product specification, against the real server.
 import { listShownNoticeTitles } from './support/alerts.js';
+import { APRIL_STACK_OPTIONS } from '../support/opsStack.js';
 import { expect, test } from './support/fixtures.js';
 import {
   LESSON_TITLE,
@@ -96,35 +97,43 @@ test('6. Oversell blocked: the ticket refuses to sell more than is held', async 
   await expect(app.getButton('Review order')).toBeDisabled();
 });
 
-test('7. Interest and fee: $1,000 held 30 days earns $3.08 and pays $0.50', async ({
-  context,
-  stack,
-  app,
-}) => {
-  const investor = await holdCashThroughApril(stack, 1000_00);
-  const ops = await openConsole(await context.newPage(), stack);
-  await ops.signIn();
-  await ops.previewAndPost('Interest', '$3.08');
-  await ops.previewAndPost('Account fee', '$0.50');
+test.describe(() => {
+  test.use({ stackOptions: APRIL_STACK_OPTIONS });
 
-  await app.openAs(investor);
-  await app.tapButton('Activity');
-  await expect(app.getText('Interest for April 2027')).toBeVisible();
-  await expect(app.getText('+$3.08')).toBeVisible();
-  await expect(app.getText('Account fee for April 2027')).toBeVisible();
-  await expect(app.getText('−$0.50')).toBeVisible();
-});
+  test('7. Interest and fee: $1,000 held 30 days earns $3.08 and pays $0.50', async ({
+    context,
+    stack,
+    app,
+  }) => {
+    const investor = await holdCashThroughApril(stack, 1000_00);
+    const ops = await openConsole(await context.newPage(), stack);
+    await ops.signIn();
+    await ops.previewAndPost('Interest', '$3.08');
+    await ops.previewAndPost('Account fee', '$0.50');
 
-test('8. Match: a month-end balance of $12,000 earns $200.00', async ({ context, stack, app }) => {
-  const investor = await holdCashThroughApril(stack, 12_000_00);
-  const ops = await openConsole(await context.newPage(), stack);
-  await ops.signIn();
-  await ops.previewAndPost('Match', '$200.00');
+    await app.openAs(investor);
+    await app.tapButton('Activity');
+    await expect(app.getText('Interest for April 2027')).toBeVisible();
+    await expect(app.getText('+$3.08')).toBeVisible();
+    await expect(app.getText('Account fee for April 2027')).toBeVisible();
+    await expect(app.getText('−$0.50')).toBeVisible();
+  });
 
-  await app.openAs(investor);
-  await app.tapButton('Activity');
-  await expect(app.getText('Match for April 2027')).toBeVisible();
-  await expect(app.getText('+$200.00')).toBeVisible();
+  test('8. Match: a month-end balance of $12,000 earns $200.00', async ({
+    context,
+    stack,
+    app,
+  }) => {
+    const investor = await holdCashThroughApril(stack, 12_000_00);
+    const ops = await openConsole(await context.newPage(), stack);
+    await ops.signIn();
+    await ops.previewAndPost('Match', '$200.00');
+
+    await app.openAs(investor);
+    await app.tapButton('Activity');
+    await expect(app.getText('Match for April 2027')).toBeVisible();
+    await expect(app.getText('+$200.00')).toBeVisible();
+  });
 });
 
 for (const [taxYear, contributedCents] of [

@@ -38,9 +38,8 @@ export async function openConsole(page, stack) {
   };
 }
 
-/** Resolves to an investor who has held `cashCents` for the 30 days of April, which has ended. */
+/** On a stack with APRIL_STACK_OPTIONS, funds an investor and moves the clock to May 1. */
 export async function holdCashThroughApril(stack, cashCents) {
-  await stack.sandbox.post('/clock', { now: '2027-04-01T12:00:00-04:00' });
   const investor = await stack.createInvestor({ cashCents });
   await stack.sandbox.post('/clock', { now: '2027-05-01T09:00:00-04:00' });
   return investor;
