@@ -44,7 +44,6 @@ export function RootNavigator() {
   const screens = isSignedIn ? SCREENS_BY_KYC_STATE[kycState] : SIGNED_OUT_SCREENS;
   return (
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
-      {isSignedIn && <SessionEffects />}
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {/* navigationKey also closes a screen that both groups have when the session ends. */}
         {Object.entries(screens).map(([name, component]) => (
@@ -56,6 +55,8 @@ export function RootNavigator() {
           />
         ))}
       </Stack.Navigator>
+      {/* After the navigator, which must be mounted before a notification press can use it. */}
+      {isSignedIn && <SessionEffects />}
     </NavigationContainer>
   );
 }
