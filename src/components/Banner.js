@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { RADII } from '../theme/metrics.js';
 import { useTheme } from '../theme/theme.js';
 import { TextButton } from './Button.js';
@@ -12,10 +13,12 @@ export function Banner({ tone = 'neutral', icon, title, message, actions = [] })
   const { colors } = useTheme();
   const { color, background, icon: defaultIcon } = TONES[tone];
   const hasActions = actions.length > 0;
+  const isError = tone === 'error';
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <Row
-      role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isError ? 'alert' : 'status'}
+      aria-live={isError ? undefined : 'polite'}
       gap={10}
       align="flex-start"
       style={[

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { FIELD_HEIGHT, MIN_TOUCH_SIZE, RADII } from '../theme/metrics.js';
 import { createThemedStyles, useTheme } from '../theme/theme.js';
 import { FONTS } from '../theme/typography.js';
@@ -8,9 +9,10 @@ import { Column, Row } from './Layout.js';
 import { Text } from './Text.js';
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text variant="label" color="loss" role="alert" aria-live="polite">
+    <Text variant="label" color="loss" role="alert">
       {message}
     </Text>
   );

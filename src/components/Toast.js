@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { GUTTER, RADII } from '../theme/metrics.js';
 import { createThemedStyles } from '../theme/theme.js';
 import { Text } from './Text.js';
@@ -20,10 +21,10 @@ export function ToastProvider({ children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [message, setMessage] = useState(null);
+  useAnnouncement(message);
 
   useEffect(() => {
     if (message === null) return;
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(() => setMessage(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [message]);
