@@ -28,6 +28,8 @@ function AppSurface() {
     <View
       style={[styles.fill, { backgroundColor: colors.canvas }]}
       onStartShouldSetResponderCapture={handleTouchCapture}
+      // TalkBack and hardware keyboards press controls without any touch.
+      onClickCapture={() => dispatch(recordUserActivity())}
     >
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <ErrorBoundary>
