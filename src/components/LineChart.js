@@ -3,6 +3,7 @@ import { memo, useId, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { createThemedStyles, useTheme } from '../theme/theme.js';
+import { ScrubArea } from './ScrubArea.js';
 
 const VERTICAL_PADDING = 8;
 const DOT_SIZE = 10;
@@ -78,9 +79,9 @@ export function LineChart({ label, series, height = 150, scrubIndex = null, onSc
   const [width, setWidth] = useState(0);
   const scales = useMemo(() => createScales(series, width, height), [series, width, height]);
 
-  function scrubToTouch({ nativeEvent }) {
-    const fraction = Math.min(1, Math.max(0, nativeEvent.locationX / width));
-    onScrub(Math.round(fraction * scales.lastIndex));
+  function getNearestIndex(offsetX) {
+    const fraction = Math.min(1, Math.max(0, offsetX / width));
+    return Math.round(fraction * scales.lastIndex);
   }
 
   function measureWidth({ nativeEvent: { layout } }) {
@@ -89,17 +90,14 @@ export function LineChart({ label, series, height = 150, scrubIndex = null, onSc
   }
 
   return (
-    <View
+    <ScrubArea
       accessible
       role="img"
       aria-label={label}
       style={{ height }}
       onLayout={measureWidth}
-      onStartShouldSetResponder={() => Boolean(onScrub)}
-      onResponderGrant={scrubToTouch}
-      onResponderMove={scrubToTouch}
-      onResponderRelease={() => onScrub(null)}
-      onResponderTerminate={() => onScrub(null)}
+      isEnabled={Boolean(onScrub)}
+      onScrub={(offsetX) => onScrub(offsetX === null ? null : getNearestIndex(offsetX))}
     >
       {width > 0 && (
         <View style={styles.drawing}>
@@ -117,7 +115,7 @@ export function LineChart({ label, series, height = 150, scrubIndex = null, onSc
           )}
         </View>
       )}
-    </View>
+    </ScrubArea>
   );
 }
 
