@@ -22,6 +22,16 @@ const HERMES_GLOBALS = Object.fromEntries(
 
 const NODE_MODULE_PATTERN = { regex: '^node:', message: 'Node modules do not exist on a phone.' };
 
+// Built-ins that Chromium and Node have, and the Hermes of React Native 0.86 lacks.
+const MISSING_HERMES_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Iterator' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat'] },
+].map((entry) => ({ ...entry, message: 'Hermes lacks this, in whole or in part.' }));
+
 function forbidImportsFrom(directories, extraPatterns = []) {
   const forbiddenDirectories = [...directories, ...NON_PRODUCT_DIRECTORIES];
   const directoryPattern = {
@@ -47,6 +57,10 @@ export default [
     files: ['src/**', 'device/**', 'ops/**', 'dev/**'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['domain/**', 'src/**', 'device/**'],
+    rules: { 'no-restricted-properties': ['error', ...MISSING_HERMES_PROPERTIES] },
   },
   {
     files: ['domain/**'],
