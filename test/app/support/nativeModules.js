@@ -1,6 +1,6 @@
 // Stand-ins for native modules, written from each library's Java and Objective-C. The libraries'
 // own JavaScript, with its argument checks, runs on top of them.
-import { NativeModules, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 const AUTHORIZED = 1;
 const ANDROID_API_LEVEL = 34;
@@ -59,8 +59,16 @@ const RNShare = {
 
 const PermissionsAndroid = { checkPermission: async () => false };
 
+export function setAppState(appState) {
+  AppState.currentState = appState;
+  DeviceEventEmitter.emit('AppState.change', appState);
+}
+
 export function installNativeModules() {
   resetDeviceState();
+  setAppState('active');
+  AppState.addEventListener = (eventName, listener) =>
+    DeviceEventEmitter.addListener(`AppState.${eventName}`, listener);
   jest.spyOn(Platform, 'Version', 'get').mockImplementation(() => deviceState.platformVersion);
   Object.assign(NativeModules, {
     RNEncryptedStorage,

@@ -16,6 +16,18 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset's View lacks the commands with which Android draws a ripple.
+require('react-native/Libraries/Components/View/ViewNativeComponent').Commands = {
+  hotspotUpdate() {},
+  setPressed() {},
+};
+
+// Long timers, such as RTK Query's cache expiry, must not keep Jest running after the last test.
+for (const timerName of ['setTimeout', 'setInterval']) {
+  const startTimer = globalThis[timerName];
+  globalThis[timerName] = (...args) => startTimer(...args).unref();
+}
+
 installNativeModules();
 
 beforeEach(async () => {
