@@ -1,42 +1,26 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
-import { z } from 'zod';
-import { emailSchema } from '../../domain/schemas.js';
+import { passwordCredentialsSchema } from '../../domain/credentials.js';
 import { Banner, ErrorBanner } from '../../src/components/Banner.js';
 import { Button } from '../../src/components/Button.js';
 import { Column } from '../../src/components/Layout.js';
 import { Text } from '../../src/components/Text.js';
 import { FormTextField } from '../../src/components/TextField.js';
-import { useSignInMutation } from '../../src/store/api/sessionApi.js';
+import { useSensitiveForm } from '../../src/hooks/useSensitiveForm.js';
 import { selectSessionEndReason, sessionStarted } from '../../src/store/sessionSlice.js';
 import { createThemedStyles } from '../../src/theme/theme.js';
 import { Brand } from '../components/Brand.js';
-
-const signInSchema = z.object({
-  email: emailSchema,
-  password: z.string().min(1, 'Enter your password'),
-});
-const NOT_STAFF_MESSAGE =
-  'This console is for Truepenny staff. That login is for investing, so use it in the app.';
 
 export function SignInPage() {
   const styles = useStyles();
   const dispatch = useDispatch();
   const hasExpired = useSelector(selectSessionEndReason) === 'expired';
-  const [signIn, { isLoading }] = useSignInMutation();
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(signInSchema),
+  const { control, error, isSubmitting, postRequest, submitForm } = useSensitiveForm({
+    schema: passwordCredentialsSchema,
     defaultValues: { email: '', password: '' },
-  });
-
-  const submitForm = handleSubmit(async (credentials) => {
-    const { data, error } = await signIn(credentials);
-    if (data?.user.role === 'staff') {
-      dispatch(sessionStarted({ ...data, lastActivityMs: Date.now() }));
-    } else {
-      setError('root', { message: error?.message ?? NOT_STAFF_MESSAGE });
-    }
+    async onSubmit(credentials) {
+      const session = await postRequest('/auth/login', { ...credentials, role: 'staff' });
+      if (session) dispatch(sessionStarted({ ...session, lastActivityMs: Date.now() }));
+    },
   });
 
   return (
@@ -64,8 +48,8 @@ export function SignInPage() {
           autoComplete="current-password"
           onSubmitEditing={submitForm}
         />
-        <ErrorBanner error={formState.errors.root} />
-        <Button label="Sign in" isLoading={isLoading} onPress={submitForm} />
+        <ErrorBanner error={error} />
+        <Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />
       </Column>
     </Column>
   );

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { MAGIC_INPUTS } from '../../dev/partner/magicInputs.js';
+import { WRONG_ROLE } from '../../server/auth/refusals.js';
 import { APRIL_STACK_OPTIONS, getAccount } from '../support/opsStack.js';
 import { test as appTest, expect } from './support/fixtures.js';
 import { openConsole } from './support/opsConsole.js';
@@ -12,7 +13,7 @@ test.use({ stackOptions: APRIL_STACK_OPTIONS });
 
 test("an investor's login is told that the console is for staff", async ({ page, stack, ops }) => {
   await ops.signIn(await stack.createInvestor());
-  await expect(page.getByRole('alert')).toContainText('This console is for Truepenny staff');
+  await expect(page.getByRole('alert')).toContainText(WRONG_ROLE.investor.message);
 });
 
 test('a session survives a reload, and ends after 15 idle minutes', async ({ page, ops }) => {

@@ -2,11 +2,10 @@ import { api } from './api.js';
 
 export const sessionApi = api.injectEndpoints({
   endpoints: (build) => ({
-    signIn: build.mutation({ query: (body) => ({ url: '/auth/login', method: 'POST', body }) }),
     signOut: build.mutation({ query: () => ({ url: '/auth/logout', method: 'POST' }) }),
     extendSession: build.mutation({ query: () => '/me' }),
     getProfile: build.query({ query: () => '/me', providesTags: ['Profile'] }),
   }),
 });
 
-export const { useSignInMutation, useGetProfileQuery } = sessionApi;
+export const { useGetProfileQuery } = sessionApi;
