@@ -1,5 +1,6 @@
+import { parseArgs } from 'node:util';
 import pino from 'pino';
-import { attachWebApp } from './browser/attachWebApp.js';
+import { attachWebApp, buildWebAppIfStale } from './browser/attachWebApp.js';
 import { readEnvironment } from './environment.js';
 import { seedSandbox } from './seed/seedSandbox.js';
 import { TEST_LOGINS } from './seed/testLogins.js';
@@ -22,7 +23,15 @@ ${loginLines.join('\n')}
 `);
 }
 
-function startFromEnvironment() {
+async function selectWebApp() {
+  const { values } = parseArgs({ options: { hot: { type: 'boolean' } } });
+  // Imported on demand, because loading Vite would slow every start.
+  if (values.hot) return (await import('./browser/hotWebApp.js')).attachHotWebApp;
+  buildWebAppIfStale().catch((error) => console.error(error.message));
+  return attachWebApp;
+}
+
+async function startFromEnvironment() {
   const environment = readEnvironment(process.env);
   const historyDirectory = environment.SANDBOX_HISTORY;
   // Books made on simulated prices cannot continue on real ones, so each has its own default.
@@ -34,7 +43,7 @@ function startFromEnvironment() {
     startMs: environment.SANDBOX_NOW,
     partnerOptions: { historyDirectory },
     seed: seedSandbox,
-    attachWebApp,
+    attachWebApp: await selectWebApp(),
     logger: pino({ level: 'warn' }),
   });
 }
