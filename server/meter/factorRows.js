@@ -12,6 +12,7 @@ function alignMarketCloses(dates, marketSeries) {
   let marketIndex = -1;
   return Float64Array.from(dates, (date) => {
     while (marketSeries.dates[marketIndex + 1] <= date) marketIndex += 1;
+    if (marketSeries.dates[marketIndex] === date) return marketSeries.closes[marketIndex];
     const ageMs = Date.parse(date) - Date.parse(marketSeries.dates[marketIndex]);
     return ageMs <= MAX_MARKET_CLOSE_AGE_MS ? marketSeries.closes[marketIndex] : NaN;
   });
@@ -34,7 +35,7 @@ export function computeFactorRows(series, marketSeries, startIndex = 0) {
     market.moveTo(index);
     const inputs = { asset, market, indicators: readIndicators(index) };
     if (asset.yearVolatility < MIN_DAILY_VOLATILITY) continue;
-    const rawValues = new Float64Array(FACTORS.map((factor) => factor.compute(inputs)));
+    const rawValues = FACTORS.map((factor) => factor.compute(inputs) ?? NaN);
     rows.push({ index, date: series.dates[index], volatility: asset.yearVolatility, rawValues });
   }
   return rows;

@@ -28,8 +28,8 @@ export const MARKET_STATE_FACTORS = [
     id: 'market_volatility',
     name: 'Market swings this month',
     neutralValue: 0.01,
-    aboveText: 'Market is jumpy',
-    belowText: 'Market is calm',
+    aboveText: 'Market swings over 1% a day',
+    belowText: 'Market swings under 1% a day',
     compute: ({ market }) => market.getVolatility(MONTH),
   },
   {
