@@ -59,6 +59,8 @@ try {
   process.exit(0);
 } catch (error) {
   const isPortInUse = error.code === 'EADDRINUSE';
-  console.error(isPortInUse ? `Port ${error.port} is in use. Set PORT to a free one.` : error);
+  console.error(
+    isPortInUse ? `Port ${error.port} is in use. Set PORT to a free one.` : error.message,
+  );
   process.exit(1);
 }

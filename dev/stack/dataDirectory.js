@@ -1,8 +1,12 @@
-import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { acquireServerLock } from '../../server/db/serverLock.js';
 
-/** Creates the directory, discards what an interrupted seeding left, and returns the file paths. */
-export function prepareDataDirectory(dataDirectory) {
+/**
+ * Creates and locks the directory, and discards what an interrupted seeding left.
+ * Returns { paths, isFresh, releaseLock }.
+ */
+export function openDataDirectory(dataDirectory) {
   const paths = {
     serverDatabase: join(dataDirectory, 'truepenny.db'),
     partnerDatabase: join(dataDirectory, 'partner.db'),
@@ -10,10 +14,14 @@ export function prepareDataDirectory(dataDirectory) {
     seedingMarker: join(dataDirectory, 'seeding-in-progress'),
   };
   mkdirSync(dataDirectory, { recursive: true });
+  // Locked first, because the marker may belong to a process that is still seeding.
+  const releaseLock = acquireServerLock(paths.serverDatabase);
   if (existsSync(paths.seedingMarker)) {
     for (const filePath of Object.values(paths)) {
       for (const suffix of ['-wal', '-shm', '']) rmSync(filePath + suffix, { force: true });
     }
   }
-  return paths;
+  // Locking creates an empty database file.
+  const isFresh = !statSync(paths.serverDatabase, { throwIfNoEntry: false })?.size;
+  return { paths, isFresh, releaseLock };
 }

@@ -1,9 +1,9 @@
-import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import { DEFAULT_IRA_LIMITS } from '../../domain/ira.js';
 import { startPartnerProcess } from '../partner/startPartnerProcess.js';
 import { startWithCleanup } from './cleanup.js';
 import { findTradingTimeMs, openClock } from './clock.js';
-import { prepareDataDirectory } from './dataDirectory.js';
+import { openDataDirectory } from './dataDirectory.js';
 import { createFaultSwitch } from './faultSwitch.js';
 import { createTrackedMailer, startMailbox } from './mailbox.js';
 import { moveClock, setClock } from './moveClock.js';
@@ -48,19 +48,19 @@ export function startStack({
   partnerOptions,
   partnerTimeoutMs,
 }) {
-  const paths = prepareDataDirectory(dataDirectory);
-  const isFresh = !existsSync(paths.serverDatabase);
-  if (isFresh && seed) writeFileSync(paths.seedingMarker, '');
-  const clock = openClock(paths.clock, startMs ?? findTradingTimeMs(Date.now()));
-
-  async function prepare(sandbox) {
-    if (isFresh) await seed?.(sandbox);
-    if (!isManual && startMs === undefined) await moveIntoTradingHours(sandbox);
-    await setClock(sandbox, clock.now(), !isManual);
-    rmSync(paths.seedingMarker, { force: true });
-  }
-
   return startWithCleanup(async (addCleanup) => {
+    const { paths, isFresh, releaseLock } = openDataDirectory(dataDirectory);
+    addCleanup(releaseLock);
+    if (isFresh && seed) writeFileSync(paths.seedingMarker, '');
+    const clock = openClock(paths.clock, startMs ?? findTradingTimeMs(Date.now()));
+
+    async function prepare(sandbox) {
+      if (isFresh) await seed?.(sandbox);
+      if (!isManual && startMs === undefined) await moveIntoTradingHours(sandbox);
+      await setClock(sandbox, clock.now(), !isManual);
+      rmSync(paths.seedingMarker, { force: true });
+    }
+
     const { baseUrl, apiKey, controls, stop } = await startPartner({
       ...partnerOptions,
       filePath: paths.partnerDatabase,
@@ -96,8 +96,9 @@ export function startStack({
         return server.sandbox;
       },
       /** Restarts the server on the same port and database. The partner keeps running. */
-      async restartServer() {
+      async restartServer({ whileStopped } = {}) {
         await server.stop();
+        whileStopped?.();
         server = await startServer(standIns, {
           ...serverOptions,
           port: Number(new URL(server.baseUrl).port),

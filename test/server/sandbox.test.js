@@ -103,6 +103,16 @@ describe('sandbox controls', () => {
   });
 });
 
+describe('data directory', () => {
+  it('is refused while another stack uses it', async (testContext) => {
+    const { dataDirectory } = await startStackForTest(testContext);
+    await assert.rejects(
+      startStackForTest(testContext, { dataDirectory }),
+      /in use by another server/,
+    );
+  });
+});
+
 describe('recorded history', () => {
   it('replaces simulated bars up to the start, and goes on from the last close', async (testContext) => {
     const historyDirectory = createTemporaryDirectory(testContext);
