@@ -3,7 +3,7 @@ import { getAvailableCents } from '../../domain/accounts.js';
 import { getNewYorkPeriod } from '../../domain/time.js';
 import { findAccount, publishAccount } from '../accounts/accounts.js';
 import { getNowIso } from '../clock.js';
-import { createId } from '../db/ids.js';
+import { createId, deriveId } from '../db/ids.js';
 import { enqueueCommand } from '../partner/outbox.js';
 
 // The partner learns of these from us. It is the source of every other kind.
@@ -37,12 +37,17 @@ function changeDebt(context, account, amountCents, description) {
   appendLedgerEntry(context, account, { kind: 'transfer', amountCents, description });
 }
 
+// Repeatable, so that the partner ignores a posting made again after a backup is restored.
+function createJournalId(account, { reference }) {
+  return reference ? deriveId(`${account.id}:${reference}`) : createId();
+}
+
 function postEntry(context, account, entry) {
   const { kind, amountCents } = entry;
   if (entry.transferId) account.netDepositCents += amountCents;
   appendLedgerEntry(context, account, entry);
   if (JOURNAL_KINDS.includes(kind)) {
-    const journalId = createId();
+    const journalId = createJournalId(account, entry);
     const command = { type: 'journal.post', journalId, accountId: account.id, kind, amountCents };
     enqueueCommand(context, journalId, command);
   }
@@ -106,11 +111,20 @@ export function chargeFee(context, accountId, feeCents, entry) {
 }
 
 /** Takes owed fees from a deposit that has just completed, as far as it reaches. */
-export function collectOwedFee(context, account, depositCents) {
-  const takenCents = Math.min(account.feeOwedCents, depositCents, getAvailableCents(account));
+export function collectOwedFee(context, account, deposit) {
+  const takenCents = Math.min(
+    account.feeOwedCents,
+    deposit.amountCents,
+    getAvailableCents(account),
+  );
   if (takenCents === 0) return;
   changeCash(context, account.id, {
-    entry: { kind: 'fee', amountCents: -takenCents, description: 'Account fee owed from before' },
+    entry: {
+      kind: 'fee',
+      amountCents: -takenCents,
+      description: 'Account fee owed from before',
+      reference: `owed-fee:${deposit.id}`,
+    },
     feeOwedDeltaCents: -takenCents,
   });
 }

@@ -47,7 +47,7 @@ function completeTransfer(context, transfer) {
     entry: buildLedgerEntry(context, transfer),
     ...getPendingChange(transfer.direction, -transfer.amountCents),
   });
-  if (transfer.direction === 'deposit') collectOwedFee(context, account, transfer.amountCents);
+  if (transfer.direction === 'deposit') collectOwedFee(context, account, transfer);
   saveStatus(context, transfer, 'completed');
 }
 
