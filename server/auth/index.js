@@ -8,6 +8,7 @@ import {
 } from '../../domain/credentials.js';
 import { SECOND_MS } from '../../domain/time.js';
 import { parseInput } from '../http/validation.js';
+import { deleteSessionDevices } from '../notices/devices.js';
 import { createAttemptLimits } from './attemptLimits.js';
 import { requestCode, resetPassword, signInWithCode, signUp, verifyCode } from './codeSignIn.js';
 import { createHashQueue } from './hashQueue.js';
@@ -57,8 +58,11 @@ function addSessionRoutes(context, router) {
     response.json(await changePassword(context, request.session.userId, attempt));
   });
 
-  router.post('/auth/logout', requireSession, async (request, response) => {
-    await context.db.write(() => context.sessions.deleteSession(request.session.tokenHash));
+  router.post('/auth/logout', requireSession, async ({ session }, response) => {
+    await context.db.write(() => {
+      context.sessions.deleteSession(session.tokenHash);
+      deleteSessionDevices(context, session);
+    });
     response.status(204).end();
   });
 

@@ -1,12 +1,13 @@
 const MAX_DEVICES_PER_USER = 10;
 
 /** Inside a write, gives the token to `userId`, taking it from the device's previous user. */
-export function registerDevice({ db }, userId, { token, platform }) {
+export function registerDevice({ db }, userId, { token, platform, sessionTokenHash = null }) {
   db.run(
-    'REPLACE INTO device_tokens (token, userId, platform) VALUES (?, ?, ?)',
+    'REPLACE INTO device_tokens (token, userId, platform, sessionTokenHash) VALUES (?, ?, ?, ?)',
     token,
     userId,
     platform,
+    sessionTokenHash,
   );
   db.run(
     `DELETE FROM device_tokens WHERE userId = :userId AND id NOT IN (
@@ -14,6 +15,10 @@ export function registerDevice({ db }, userId, { token, platform }) {
     { userId, limit: MAX_DEVICES_PER_USER },
   );
   return { userId, token, platform };
+}
+
+export function deleteSessionDevices({ db }, { userId, tokenHash }) {
+  db.run('DELETE FROM device_tokens WHERE userId = ? AND sessionTokenHash = ?', userId, tokenHash);
 }
 
 export function listDeviceTokens({ db }, userId) {

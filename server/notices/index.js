@@ -48,7 +48,7 @@ function addDeliveryRoutes(context, router) {
   const { db } = context;
 
   router.post('/devices', async ({ session, body }, response) => {
-    const device = parseInput(deviceSchema, body);
+    const device = { ...parseInput(deviceSchema, body), sessionTokenHash: session.tokenHash };
     response
       .status(201)
       .json(await db.write(() => registerDevice(context, session.userId, device)));

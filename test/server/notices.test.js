@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { describe, test } from 'node:test';
 import { io } from 'socket.io-client';
 import { createNotice } from '../../server/notices/createNotice.js';
+import { listDeviceTokens } from '../../server/notices/devices.js';
 import { startInvestorScenario } from '../support/investorScenario.js';
 
 async function startNoticeScenario(testContext) {
@@ -117,6 +118,22 @@ describe('delivery', () => {
     await nextUser.api.post('/devices', device);
     await storeNotices('Second');
     assert.equal(await hasToken(), false);
+  });
+
+  test("signing out removes that device's token and keeps the other", async (t) => {
+    const { api, stack, userId } = await startNoticeScenario(t);
+    const otherTokens = listDeviceTokens(stack.context, userId);
+    await api.post('/devices', { token: 'tablet', platform: 'android' });
+    await api.post('/auth/logout');
+    assert.equal(otherTokens.length, 1);
+    assert.deepEqual(listDeviceTokens(stack.context, userId), otherTokens);
+  });
+
+  test("a device token outlives its session's idle timeout", async (t) => {
+    const { api, sandbox, stack, userId } = await startNoticeScenario(t);
+    await api.post('/devices', { token: 'tablet', platform: 'android' });
+    await sandbox.post('/clock', { now: '2027-01-07T16:00:00Z', idle: true });
+    assert.ok(listDeviceTokens(stack.context, userId).includes('tablet'));
   });
 });
 

@@ -2,7 +2,9 @@ CREATE TABLE device_tokens (
   id INTEGER PRIMARY KEY,
   token TEXT NOT NULL UNIQUE,
   userId TEXT NOT NULL REFERENCES users,
-  platform TEXT NOT NULL
+  platform TEXT NOT NULL,
+  -- The session that last registered the device. The row outlives that session's idle timeout.
+  sessionTokenHash TEXT
 ) STRICT;
 
 CREATE INDEX device_tokens_by_user ON device_tokens (userId);
