@@ -34,6 +34,7 @@ export function computeLiveScores({ databasePath, sources, unfinishedBars }) {
         lastDate,
         maxBarCount,
         unfinishedBar: unfinishedBars.get(symbol),
+        inOriginalUnit: true,
       });
     const readMarketSeries = memoize(readSeries);
     return sources.map(({ symbol, marketSymbol, universe }) =>
@@ -47,11 +48,12 @@ export function computeLiveScores({ databasePath, sources, unfinishedBars }) {
 }
 
 function scoreHistory(databasePath, { symbol, marketSymbol, universe, lastDate }) {
-  const [series, marketSeries] = readSnapshot(databasePath, (context) => [
+  const [series, scoringSeries, marketSeries] = readSnapshot(databasePath, (context) => [
     readBarSeries(context, { symbol, lastDate }),
-    readBarSeries(context, { symbol: marketSymbol, lastDate }),
+    readBarSeries(context, { symbol, lastDate, inOriginalUnit: true }),
+    readBarSeries(context, { symbol: marketSymbol, lastDate, inOriginalUnit: true }),
   ]);
-  return { series, scores: computeScoreSeries(models[universe], series, marketSeries) };
+  return { series, scores: computeScoreSeries(models[universe], scoringSeries, marketSeries) };
 }
 
 export function computeBacktest({ databasePath, source, dateRange }) {

@@ -88,6 +88,22 @@ test('a result says from when its prices are simulated', async () => {
   assert.equal((await api.get('/backtest/KO')).simulatedFrom, '2026-07-01');
 });
 
+test('a split changes no earlier trade', async (t) => {
+  // Decades of prices in whole cents have many ties between one day and the next.
+  const splitStack = await startTestStack({
+    now: '2027-01-12T15:00:00Z',
+    symbols: ['MSFT', 'SPY'],
+    historyYears: null,
+  });
+  t.after(splitStack.stop);
+  const investor = await splitStack.createInvestor();
+  const listTradeDates = async () =>
+    (await investor.api.get('/backtest/MSFT')).trades.map(({ date }) => date);
+  const expectedDates = await listTradeDates();
+  await splitStack.sandbox.post('/splits', { symbol: 'MSFT', ratio: '10' });
+  assert.deepEqual(await listTradeDates(), expectedDates);
+});
+
 test('performance gives the compound yearly return and the worst fall', () => {
   const dates = ['2020-01-01', '2021-01-01', '2022-01-01', '2024-01-01'];
   const values = Float64Array.of(10_000, 16_000, 12_000, 14_641);

@@ -76,8 +76,7 @@ test('a missing market history scores with neutral market factors', () => {
 });
 
 test('the score does not depend on the price unit', () => {
-  const unsplitBars = BARS.map((bar) => ({ ...bar, splitCount: 0 }));
-  const splitSeries = createBarSeries(unsplitBars, [{ splitCount: 1, ratio: '10000000' }]);
+  const splitSeries = createBarSeries(BARS, () => 10_000_000);
   assert.equal(
     explainLatestScore(MODEL, splitSeries, MARKET_SERIES).score,
     explainBars(BARS).score,
