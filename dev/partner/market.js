@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '../../domain/time.js';
 import { requireRecord } from './errors.js';
+import { formatEpochDay, getEpochDay } from './prices/marketTime.js';
 import { createPriceSeries } from './prices/priceSeries.js';
 import { addRecordedListings, findRecordedHistory } from './recorded/recordedHistory.js';
 
@@ -109,7 +110,8 @@ export function createMarket({ db, clock, signals, isManual, startMs }, listings
     listDailyBars(symbol, { from }) {
       const { listing, series, splitCount } = requireEntry(symbol);
       const bars = series.listDailyBars(from ?? listing.listedOn, clock.now());
-      return { splitCount, simulatedFrom: series.simulatedFrom, bars };
+      const completeThrough = formatEpochDay(getEpochDay(clock.now()) - 1);
+      return { splitCount, simulatedFrom: series.simulatedFrom, completeThrough, bars };
     },
 
     listIntradayPrices(symbol, { from }) {

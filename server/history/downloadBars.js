@@ -34,6 +34,21 @@ function storeBars(context, symbol, { bars, splitCount, simulatedFrom }) {
   );
 }
 
+function saveDownloadState({ db }, symbol, { simulatedFrom, completeThrough = null, checkedAtMs }) {
+  db.run(
+    `INSERT INTO history_states (symbol, simulatedFrom, checkedAtMs)
+     VALUES (:symbol, :simulatedFrom, :checkedAtMs)
+     ON CONFLICT (symbol) DO UPDATE SET simulatedFrom = :simulatedFrom, checkedAtMs = :checkedAtMs`,
+    { symbol, simulatedFrom, checkedAtMs },
+  );
+  // Days that will never have a bar, such as those of a halt, count as downloaded.
+  db.run(
+    `UPDATE history_states SET lastDownloadedDate = :completeThrough
+     WHERE symbol = :symbol AND lastDownloadedDate < :completeThrough`,
+    { symbol, completeThrough },
+  );
+}
+
 export function findDownloadState({ db }, symbol) {
   return db.get(
     'SELECT lastDownloadedDate, checkedAtMs FROM history_states WHERE symbol = ?',
@@ -58,12 +73,5 @@ export async function downloadNewBars(context, symbol, signal) {
     const bars = page.bars.slice(startIndex, startIndex + BARS_PER_WRITE);
     await db.write(() => storeBars(context, symbol, { ...page, bars }));
   }
-  await db.write(() =>
-    db.run(
-      `INSERT INTO history_states (symbol, simulatedFrom, checkedAtMs)
-       VALUES (:symbol, :simulatedFrom, :checkedAtMs)
-       ON CONFLICT (symbol) DO UPDATE SET simulatedFrom = :simulatedFrom, checkedAtMs = :checkedAtMs`,
-      { symbol, simulatedFrom: page.simulatedFrom, checkedAtMs },
-    ),
-  );
+  await db.write(() => saveDownloadState(context, symbol, { ...page, checkedAtMs }));
 }

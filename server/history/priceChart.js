@@ -3,7 +3,7 @@ import { findQuote } from '../market/quotes.js';
 import { getLastFinishedDate, getLatestSessionDate } from './barDates.js';
 import { listAppliedSplits, scaleToCurrentUnit } from './barStore.js';
 import { getCachedResult, getHistoryVersion } from './caches.js';
-import { ensureAnyHistory } from './dailyBars.js';
+import { ensureAnyHistory, findClose } from './dailyBars.js';
 import { listIntradayPrices } from './intradayPrices.js';
 import { sampleEvenly } from './sampleEvenly.js';
 
@@ -17,6 +17,18 @@ function appendQuote(prices, quote) {
   return [...prices.filter(({ at }) => at < quote.asOf), { at: quote.asOf, price: quote.price }];
 }
 
+function hasSimulatedQuotes({ db }, symbol) {
+  const state = db.get('SELECT simulatedFrom FROM history_states WHERE symbol = ?', symbol);
+  return state.simulatedFrom !== null;
+}
+
+/** In a range without bars, such as a long halt, the last close before it stands. */
+function readFlatChart(context, { symbol }, dates) {
+  const price = findClose(context, symbol, dates[0]);
+  const points = price === null ? [] : dates.map((at) => ({ at, price }));
+  return { points, isSimulated: hasSimulatedQuotes(context, symbol) };
+}
+
 function readDailyChart(context, asset, range) {
   const lastDate = getLastFinishedDate(context);
   const firstDate = parseDate(lastDate).minus(DAILY_RANGE_DURATIONS[range]).toISODate();
@@ -25,6 +37,7 @@ function readDailyChart(context, asset, range) {
      WHERE symbol = :symbol AND date BETWEEN :firstDate AND :lastDate ORDER BY date`,
     { symbol: asset.symbol, firstDate, lastDate },
   );
+  if (bars.length === 0) return readFlatChart(context, asset, [firstDate, lastDate]);
   const splits = listAppliedSplits(context, asset.symbol);
   return {
     points: sampleEvenly(bars, MAX_POINT_COUNT).map((bar) => ({
@@ -47,15 +60,14 @@ async function getDailyChart(context, asset, range) {
 }
 
 async function getIntradayChart(context, asset, range) {
-  const { db, clock } = context;
+  const { clock } = context;
   const prices = await listIntradayPrices(context, asset.symbol);
   const weekPoints = appendQuote(prices, findQuote(context, asset.symbol));
   const dayStartAt = toIsoTime(getNewYorkTimeMs(getLatestSessionDate(asset, clock.now())));
   const points = range === '1D' ? weekPoints.filter(({ at }) => at >= dayStartAt) : weekPoints;
-  const state = db.get('SELECT simulatedFrom FROM history_states WHERE symbol = ?', asset.symbol);
   return {
     points: sampleEvenly(points, MAX_POINT_COUNT),
-    isSimulated: state.simulatedFrom !== null,
+    isSimulated: hasSimulatedQuotes(context, asset.symbol),
   };
 }
 

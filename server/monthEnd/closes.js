@@ -15,7 +15,7 @@ export class MissingCloseError extends Error {
 
 /**
  * The close of the last session before `endMs`. An earlier close serves only once that session
- * can get no bar: the partner has published a later one, or the asset no longer trades.
+ * can get no bar: the partner's bars are complete through it, or the asset no longer trades.
  */
 export function requireFinalClose(context, symbol, endMs) {
   const asset = findAsset(context, symbol);

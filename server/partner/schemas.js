@@ -148,6 +148,7 @@ const historicalPriceSchema = z.string().regex(/^(?=.*[1-9])\d+(\.\d+)?$/);
 export const dailyBarsSchema = z.object({
   splitCount: splitCountSchema,
   simulatedFrom: z.iso.date().nullable(),
+  completeThrough: z.iso.date().nullish(),
   bars: z.array(
     z.object({
       date: z.iso.date(),

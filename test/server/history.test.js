@@ -90,6 +90,17 @@ test('charts serve stored prices while the partner is down', async () => {
   assert.equal((await getPoints('KO', '1M')).at(-1).at, '2027-01-06');
 });
 
+test('a range without bars is flat at the last close', async (t) => {
+  await closeTodayAt('60');
+  const page = { splitCount: 0, simulatedFrom: null, bars: [] };
+  t.mock.method(stack.context.partner, 'listDailyBars', async () => page);
+  await stack.sandbox.post('/clock', { now: '2027-04-07T15:00:00.000Z' });
+  assert.deepEqual(await getPoints('KO', '1M'), [
+    { at: '2027-03-06', price: '60' },
+    { at: '2027-04-06', price: '60' },
+  ]);
+});
+
 test('every range has at most 200 points, oldest first, ending at the quote', async () => {
   await stack.sandbox.post('/quotes', { symbol: 'KO', price: '61.5' });
   for (const range of ['1D', '1W', '1M', '1Y', 'ALL']) {

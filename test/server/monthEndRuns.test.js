@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { copyFileSync } from 'node:fs';
 import { describe, it } from 'node:test';
 import { ACCOUNTS_PER_SLICE } from '../../server/monthEnd/processRuns.js';
 import { listLedgerAmounts, startOpsStack } from '../support/opsStack.js';
@@ -13,11 +14,12 @@ async function startAfterApril(testContext, cashCents) {
 }
 
 /** Removes the bar of April 30 from the partner's answers. */
-function omitLastAprilBar(testContext, { partner }) {
+function omitLastAprilBar(testContext, { partner }, completeThrough = null) {
   const { listDailyBars } = partner;
   return testContext.mock.method(partner, 'listDailyBars', async (...parameters) => {
     const page = await listDailyBars(...parameters);
-    return { ...page, bars: page.bars.filter(({ date }) => date !== '2027-04-30') };
+    const bars = page.bars.filter(({ date }) => date !== '2027-04-30');
+    return { ...page, bars, completeThrough };
   });
 }
 
@@ -118,6 +120,27 @@ describe('month-end runs', () => {
     omitLastAprilBar(testContext, ops.stack.context);
     await ops.moveClock('2027-05-04T09:00');
     assert.equal((await ops.postRun('fee')).totalCents, 1_50);
+  });
+
+  it('uses the earlier close once the partner reports its bars as complete', async (testContext) => {
+    const ops = await startOpsStack(testContext);
+    await ops.buyShares(await ops.stack.createInvestor({ cashCents: 3000_00 }), '100', '30');
+    omitLastAprilBar(testContext, ops.stack.context, '2027-04-30');
+    await ops.moveClock(MAY_FIRST);
+    assert.equal((await ops.postRun('fee')).totalCents, 1_50);
+  });
+
+  it('posts once at the partner when a run is repeated on a restored backup', async (testContext) => {
+    const { ops, investor } = await startAfterApril(testContext, 1000_00);
+    const databasePath = ops.stack.context.db.filePath;
+    const backupPath = `${databasePath}.backup`;
+    await ops.stack.restartServer({ whileStopped: () => copyFileSync(databasePath, backupPath) });
+    await ops.postRun('interest');
+    await ops.stack.restartServer({ whileStopped: () => copyFileSync(backupPath, databasePath) });
+    assert.deepEqual(await listLedgerAmounts(investor, 'interest'), []);
+
+    assert.equal((await ops.postRun('interest')).totalCents, 3_08);
+    assert.equal(ops.stack.partner.getSnapshot().accounts[0].cashCents, 1003_08);
   });
 });
 
