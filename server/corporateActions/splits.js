@@ -1,5 +1,5 @@
 import { scalePriceForSplit } from '../../domain/decimal.js';
-import { findAsset } from '../market/assets.js';
+import { findAsset, storeSplitCount } from '../market/assets.js';
 import { findQuote, storeQuotes } from '../market/quotes.js';
 import { InvalidEventError } from '../partner/errors.js';
 import { SPLIT_JOB_NAME, processSplitBatch } from './pendingSplits.js';
@@ -46,7 +46,7 @@ export function handleAssetSplit(context, event) {
 
   let split = findNextSplit(context, symbol);
   while (split) {
-    db.run('UPDATE assets SET splitCount = :splitCount WHERE symbol = :symbol', split);
+    storeSplitCount(context, split);
     splitPositions(context, split);
     // History and alert levels scale before the quote does, so the new price crosses no level.
     events.emit('assetSplit', split);

@@ -1,8 +1,10 @@
 import Database from 'better-sqlite3';
 import { createGroupCommit } from './groupCommit.js';
 import { applyMigrations } from './migrate.js';
+import { createReadCache } from './readCache.js';
+import { createStatementRunner } from './statements.js';
 
-const PAGE_CACHE_KIB = 64_000;
+const PAGE_CACHE_KIB = 32_000;
 
 export function openDatabase(filePath) {
   const connection = new Database(filePath);
@@ -15,23 +17,13 @@ export function openDatabase(filePath) {
   connection.pragma('temp_store = MEMORY');
   applyMigrations(connection);
 
-  const statements = new Map();
-  function prepareStatement(sql) {
-    if (!statements.has(sql)) statements.set(sql, connection.prepare(sql));
-    const statement = statements.get(sql);
-    if (!statement.readonly && !connection.inTransaction) {
-      throw new Error(`Statement must run inside db.write(): ${sql}`);
-    }
-    return statement;
-  }
-
+  const { readCached, clearCache, clearAllCaches } = createReadCache();
   return {
-    ...createGroupCommit(connection),
+    ...createStatementRunner(connection),
+    ...createGroupCommit(connection, { onRollback: clearAllCaches }),
+    readCached,
+    clearCache,
     filePath,
-    get: (sql, ...parameters) => prepareStatement(sql).get(...parameters),
-    all: (sql, ...parameters) => prepareStatement(sql).all(...parameters),
-    iterate: (sql, ...parameters) => prepareStatement(sql).iterate(...parameters),
-    run: (sql, ...parameters) => prepareStatement(sql).run(...parameters),
     close: () => connection.close(),
   };
 }

@@ -3,7 +3,7 @@
  * Each write has its own savepoint, so one that throws undoes only itself. A batch runs
  * synchronously from BEGIN to COMMIT, so no reader ever sees uncommitted rows.
  */
-export function createGroupCommit(connection) {
+export function createGroupCommit(connection, { onRollback }) {
   const runInTransaction = connection.transaction((work) => work());
   let queuedWrites = [];
   let commitCallbacks = [];
@@ -16,6 +16,7 @@ export function createGroupCommit(connection) {
       return runInTransaction(work);
     } catch (error) {
       commitCallbacks.length = callbackCount;
+      onRollback();
       throw error;
     }
   }
@@ -48,6 +49,7 @@ export function createGroupCommit(connection) {
     try {
       settleCallbacks = runInTransaction.immediate(() => writes.map(runWrite));
     } catch (error) {
+      onRollback();
       for (const { reject } of writes) reject(error);
       return;
     }

@@ -4,9 +4,15 @@ function toAsset({ listIndex, ...row }) {
   return { ...row, tradable: row.tradable === 1, fractional: row.fractional === 1 };
 }
 
+function readCatalogue(db) {
+  return db.readCached('assets', 'catalogue', () => {
+    const rows = db.all('SELECT * FROM assets ORDER BY listIndex');
+    return new Map(rows.map((row) => [row.symbol, Object.freeze(toAsset(row))]));
+  });
+}
+
 export function findAsset({ db }, symbol) {
-  const row = db.get('SELECT * FROM assets WHERE symbol = ?', symbol);
-  return row && toAsset(row);
+  return readCatalogue(db).get(symbol);
 }
 
 /** Finds the asset that a request names, in any letter case, or throws a 404. */
@@ -15,16 +21,23 @@ export function requireAsset(context, symbol) {
 }
 
 export function listAssets({ db }) {
-  return db.all('SELECT * FROM assets ORDER BY listIndex').map(toAsset);
+  return [...readCatalogue(db).values()];
 }
 
 /** The { symbol, name, class } that accompanies a symbol wherever it is shown. */
-export function getAssetSummary({ db }, symbol) {
-  return db.get('SELECT symbol, name, class FROM assets WHERE symbol = ?', symbol);
+export function getAssetSummary(context, symbol) {
+  const asset = findAsset(context, symbol);
+  return asset && { symbol, name: asset.name, class: asset.class };
+}
+
+export function storeSplitCount({ db }, { symbol, splitCount }) {
+  db.clearCache('assets');
+  db.run('UPDATE assets SET splitCount = ? WHERE symbol = ?', splitCount, symbol);
 }
 
 /** Inside a write, stores the partner's catalogue. A delisted asset stays, for its holders. */
 export function storeAssets({ db }, assets) {
+  db.clearCache('assets');
   db.run('UPDATE assets SET tradable = 0');
   for (const [listIndex, asset] of assets.entries()) {
     // splitCount is not updated here: it changes only together with the books, on a split event.

@@ -3,7 +3,9 @@ import { roundToCents } from '../../domain/decimal.js';
 import { getNowIso } from '../clock.js';
 
 export function findQuote({ db }, symbol) {
-  return db.get('SELECT * FROM quotes WHERE symbol = ?', symbol);
+  return db.readCached('quotes', symbol, () =>
+    db.get('SELECT * FROM quotes WHERE symbol = ?', symbol),
+  );
 }
 
 export function listQuotes({ db }) {
@@ -24,6 +26,7 @@ export function serializeQuote({ clock }, quote) {
 }
 
 function upsertQuote({ db }, quote) {
+  db.clearCache('quotes');
   const { changes } = db.run(
     `INSERT INTO quotes VALUES (:symbol, :price, :previousClose, :asOf)
      ON CONFLICT (symbol) DO UPDATE SET price = :price, previousClose = :previousClose, asOf = :asOf

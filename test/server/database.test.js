@@ -9,7 +9,7 @@ function createTable() {
   connection.exec(`CREATE TABLE items (
     id INTEGER PRIMARY KEY, parentId INTEGER REFERENCES items DEFERRABLE INITIALLY DEFERRED)`);
   return {
-    ...createGroupCommit(connection),
+    ...createGroupCommit(connection, { onRollback: () => {} }),
     connection,
     insertRow: (id, parentId = null) =>
       connection.prepare('INSERT INTO items VALUES (?, ?)').run(id, parentId),
