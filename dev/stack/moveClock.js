@@ -9,12 +9,9 @@ export async function setClock({ clock, partner }, timeMs, isRunning = clock.isR
   clock.saveSetting(setting);
 }
 
-function extendLiveSessions({ db, sessions }, timeMs) {
-  return db.write(() => {
-    sessions.saveActivity();
-    sessions.deleteExpiredSessions();
-    db.run('UPDATE sessions SET lastActiveMs = ?', timeMs);
-  });
+async function extendLiveSessions({ db, sessions }, timeMs) {
+  await sessions.sweepSessions();
+  await db.write(() => db.run('UPDATE sessions SET lastActiveMs = ?', timeMs));
 }
 
 /** Moves time forward. A sync then runs what fell due. */

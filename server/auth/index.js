@@ -84,11 +84,9 @@ export function registerAuth(serverContext, routers) {
   scheduler.addJob({
     name: 'expire-sessions',
     intervalMs: 5 * SECOND_MS,
-    run: () =>
-      db.write(() => {
-        sessions.saveActivity();
-        sessions.deleteExpiredSessions();
-        deleteExpiredCodes(context);
-      }),
+    async run() {
+      await sessions.sweepSessions();
+      await db.write(() => deleteExpiredCodes(context));
+    },
   });
 }

@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { SESSION_IDLE_TIMEOUT_MS } from '../../domain/session.js';
 
 const TOKEN_BYTE_COUNT = 32;
+const SESSIONS_PER_WRITE = 200;
 
 function hashToken(token) {
   return hash('sha256', token, 'base64url');
@@ -19,6 +20,28 @@ export function createSessionStore({ db, clock, sockets }) {
   function deleteSession(tokenHash) {
     db.run('DELETE FROM sessions WHERE tokenHash = ?', tokenHash);
     db.afterCommit(() => sockets.disconnectSession(tokenHash));
+  }
+
+  function deleteIfExpired({ tokenHash }) {
+    const session = db.get('SELECT * FROM sessions WHERE tokenHash = ?', tokenHash);
+    if (session && isExpired(session)) deleteSession(tokenHash);
+  }
+
+  function saveActivity(tokenHashes) {
+    for (const tokenHash of tokenHashes) {
+      db.run(
+        'UPDATE sessions SET lastActiveMs = max(lastActiveMs, ?) WHERE tokenHash = ?',
+        unsavedActivityMs.get(tokenHash) ?? 0,
+        tokenHash,
+      );
+      db.afterCommit(() => unsavedActivityMs.delete(tokenHash));
+    }
+  }
+
+  async function writeInSlices(items, writeSlice) {
+    for (let startIndex = 0; startIndex < items.length; startIndex += SESSIONS_PER_WRITE) {
+      await db.write(() => writeSlice(items.slice(startIndex, startIndex + SESSIONS_PER_WRITE)));
+    }
   }
 
   return {
@@ -45,28 +68,20 @@ export function createSessionStore({ db, clock, sockets }) {
       unsavedActivityMs.set(tokenHash, clock.now());
     },
 
-    saveActivity() {
-      for (const [tokenHash, activityMs] of unsavedActivityMs) {
-        db.run(
-          'UPDATE sessions SET lastActiveMs = max(lastActiveMs, ?) WHERE tokenHash = ?',
-          activityMs,
-          tokenHash,
-        );
-      }
-      db.afterCommit(() => unsavedActivityMs.clear());
-    },
-
     deleteUserSessions(userId) {
       const sessions = db.all('SELECT tokenHash FROM sessions WHERE userId = ?', userId);
       for (const { tokenHash } of sessions) deleteSession(tokenHash);
     },
 
-    deleteExpiredSessions() {
+    /** Saves recorded activity and deletes expired sessions, in short writes. */
+    async sweepSessions() {
+      // In key order, so that one write changes neighboring pages.
+      await writeInSlices([...unsavedActivityMs.keys()].sort(), saveActivity);
       const idleSessions = db.all(
-        'SELECT tokenHash, lastActiveMs FROM sessions WHERE lastActiveMs <= ?',
+        'SELECT tokenHash FROM sessions WHERE lastActiveMs <= ?',
         clock.now() - SESSION_IDLE_TIMEOUT_MS,
       );
-      for (const { tokenHash } of idleSessions.filter(isExpired)) deleteSession(tokenHash);
+      await writeInSlices(idleSessions, (slice) => slice.forEach(deleteIfExpired));
     },
   };
 }

@@ -28,6 +28,7 @@ CREATE TABLE sessions (
 ) STRICT, WITHOUT ROWID;
 
 CREATE INDEX sessions_by_user ON sessions (userId);
+CREATE INDEX sessions_by_activity ON sessions (lastActiveMs);
 
 CREATE TABLE idempotency_records (
   userId TEXT NOT NULL REFERENCES users,
