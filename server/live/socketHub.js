@@ -1,7 +1,7 @@
 import { Server } from 'socket.io';
+import { createQuoteBroadcaster } from './quoteBroadcaster.js';
 
 const MAX_MESSAGE_BYTES = 1024;
-const QUOTES_ROOM = 'quotes';
 
 const getUserRoom = (userId) => `user:${userId}`;
 const getSessionRoom = (tokenHash) => `session:${tokenHash}`;
@@ -29,7 +29,7 @@ export function createSocketHub() {
       });
       io.on('connection', (socket) => {
         const { userId, tokenHash } = socket.data.session;
-        socket.join([getUserRoom(userId), getSessionRoom(tokenHash), QUOTES_ROOM]);
+        socket.join([getUserRoom(userId), getSessionRoom(tokenHash)]);
       });
     },
 
@@ -37,7 +37,7 @@ export function createSocketHub() {
     listConnectedUserIds: () =>
       new Set([...io.sockets.sockets.values()].map((socket) => socket.data.session.userId)),
     sendToUser: (userId, name, payload) => io.to(getUserRoom(userId)).emit(name, payload),
-    broadcastQuotes: (payload) => io.to(QUOTES_ROOM).emit('quotes', payload),
+    broadcastQuotes: createQuoteBroadcaster(io),
     disconnectSession: (tokenHash) => io.in(getSessionRoom(tokenHash)).disconnectSockets(true),
 
     // Closing the transports, not the sockets, lets clients reconnect after a restart.
