@@ -1,10 +1,11 @@
 import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
 import { createServer } from './app.js';
 import { systemClock } from './clock.js';
+import { moveCheckpointsToWorker } from './db/checkpoints.js';
 import { openDatabase } from './db/database.js';
 import { acquireServerLock } from './db/serverLock.js';
 import { drainHttpServer } from './http/drainHttpServer.js';
+import { createHttpServer } from './http/httpServer.js';
 import { serveOpsConsole } from './http/opsConsole.js';
 import { createSocketHub } from './live/socketHub.js';
 import { createLogger } from './logger.js';
@@ -13,8 +14,6 @@ import { createSocketPush } from './notices/socketPush.js';
 import { createPartnerClient } from './partner/client.js';
 import { readSettings } from './settings.js';
 
-// Longer than a proxy's usual 60 seconds, so that the proxy closes an idle connection first.
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const OWNER_ONLY_UMASK = 0o077;
 
 async function runServer(settings) {
@@ -34,8 +33,9 @@ async function runServer(settings) {
     clock: systemClock,
   });
   serveOpsConsole(app, logger);
+  moveCheckpointsToWorker(context);
 
-  const httpServer = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const httpServer = createHttpServer(app);
   sockets.attach(httpServer);
   await once(httpServer.listen(settings.port, settings.host), 'listening');
   context.scheduler.start();
