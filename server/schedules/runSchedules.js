@@ -19,7 +19,14 @@ function listDueSchedules({ db, clock }) {
 /** The debit and the new nextRun share a commit, so any number of missed dates is one debit. */
 function runSchedule(context, schedule) {
   const { id: scheduleId, userId, accountId, bankLinkId, amountCents, frequency } = schedule;
-  const request = { direction: 'deposit', scheduleId, accountId, bankLinkId, amountCents };
+  const request = {
+    direction: 'deposit',
+    scheduleId,
+    dueDate: schedule.nextRun,
+    accountId,
+    bankLinkId,
+    amountCents,
+  };
   try {
     context.db.runInSavepoint(() => createTransfer(context, userId, request));
   } catch (error) {

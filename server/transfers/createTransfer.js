@@ -40,7 +40,7 @@ export function getPendingChange(direction, deltaCents) {
 
 /** Inside a write: checks the transfer, marks its amount pending, and queues it for the partner. */
 export function createTransfer(context, userId, request) {
-  const { accountId, direction, amountCents, scheduleId = null } = request;
+  const { accountId, direction, amountCents, scheduleId = null, dueDate } = request;
   // A scheduled debit passes no route guard, and the partner can revoke an approval.
   throwIfNotApproved(findUser(context, userId));
   const account = serializeAccount(context, requireUserAccount(context, userId, accountId));
@@ -60,6 +60,8 @@ export function createTransfer(context, userId, request) {
   enqueueCommand(context, transfer.id, {
     type: 'transfer.create',
     transferId: transfer.id,
+    // Lets the partner refuse a debit that a restored backup would repeat.
+    recurrenceKey: scheduleId && `${scheduleId}:${dueDate}`,
     ...terms,
   });
   publishTransfer(context, transfer);

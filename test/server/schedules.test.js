@@ -85,6 +85,16 @@ describe('running a schedule', () => {
     assert.equal((await listTransfers()).length, 2);
   });
 
+  it('is not debited again when a restored backup repeats a due date', async () => {
+    const { id, nextRun } = await createSchedule();
+    await runDebit('complete');
+    const { db } = stack.context;
+    await db.write(() => db.run('UPDATE schedules SET nextRun = ? WHERE id = ?', nextRun, id));
+    await stack.sandbox.post('/sync');
+    const statuses = (await listTransfers()).map(({ status }) => status);
+    assert.deepEqual(statuses, ['cancelled', 'completed']);
+  });
+
   it('debits once after five missed dates', async () => {
     await createSchedule();
     await advanceWeeks(5);

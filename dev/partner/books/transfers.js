@@ -18,7 +18,15 @@ function endTransfer(state, transfer, outcome, reason = null) {
   emitEvent(state, { type: 'transfer.ended', transferId: transfer.id, outcome, reason });
 }
 
-export function createTransfer(state, { transferId, accountId, direction, amountCents }) {
+/** Returns whether `recurrenceKey` was unused until now. */
+function claimRecurrenceKey({ db }, recurrenceKey) {
+  return db.run('INSERT OR IGNORE INTO recurrence_keys VALUES (?)', recurrenceKey).changes === 1;
+}
+
+export function createTransfer(
+  state,
+  { transferId, accountId, direction, amountCents, recurrenceKey },
+) {
   const transfer = state.db.get(
     'INSERT INTO transfers VALUES (?, ?, ?, ?, NULL) ON CONFLICT DO NOTHING RETURNING *',
     transferId,
@@ -26,8 +34,11 @@ export function createTransfer(state, { transferId, accountId, direction, amount
     direction === 'deposit' ? amountCents : -amountCents,
     state.clock.now() + (state.isLive() ? LIVE_DURATION_MS : BANK_DURATION_MS),
   );
-  if (transfer && !hasAccount(state, accountId)) {
+  if (!transfer) return;
+  if (!hasAccount(state, accountId)) {
     endTransfer(state, transfer, 'failed', 'This account is not open for transfers.');
+  } else if (recurrenceKey && !claimRecurrenceKey(state, recurrenceKey)) {
+    endTransfer(state, transfer, 'cancelled', 'This recurring deposit was already made.');
   }
 }
 
