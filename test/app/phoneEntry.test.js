@@ -73,7 +73,7 @@ test('Back leaves the order for the asset, not the ticket', async () => {
 });
 
 test('a fill displays a notification that opens its order', async () => {
-  await act(() => stack.sandbox.post(`/orders/${order.id}/fill`, { price: '29' }));
+  await stack.sandbox.post(`/orders/${order.id}/fill`, { price: '29' });
   await waitFor(() => expect(deviceState.notifications).toHaveLength(1));
   pressLatestNotification();
   expect(await screen.findByText('Timeline')).toBeOnTheScreen();

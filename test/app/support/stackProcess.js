@@ -2,5 +2,8 @@
 import { startTestStack } from '../../support/testStack.js';
 
 const stack = await startTestStack({ symbols: ['INTC', 'BTC-USD'], historyYears: 1 });
-process.on('disconnect', () => stack.stop());
+process.on('disconnect', async () => {
+  await stack.stop();
+  process.exit(0);
+});
 process.send(stack.baseUrl);
