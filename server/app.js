@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { createSessionStore } from './auth/sessionStore.js';
 import { FEATURES } from './features.js';
 import { createApiRouter } from './http/apiRouter.js';
+import { parseQueryString } from './http/queryString.js';
 import { createScheduler } from './jobs/scheduler.js';
 
 /**
@@ -30,6 +31,7 @@ export function createServer({ db, partner, mailer, push, sockets, clock, logger
   const app = express();
   app.disable('x-powered-by');
   app.disable('etag');
+  app.set('query parser', parseQueryString);
   app.set('trust proxy', settings.trustedProxyCount);
   app.use('/api', helmet(), createApiRouter(context, routers));
 

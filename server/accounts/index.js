@@ -3,6 +3,7 @@ import { ACCOUNT_LABELS, ACCOUNT_TYPES } from '../../domain/accounts.js';
 import { SECOND_MS } from '../../domain/time.js';
 import { requireApprovedIdentity } from '../auth/sessionGuard.js';
 import { ApiError } from '../http/errors.js';
+import { createOffsetPage, offsetPageQuerySchema } from '../http/paging.js';
 import { parseInput } from '../http/validation.js';
 import {
   handleAccountOpened,
@@ -25,10 +26,12 @@ function openAdditionalAccount(context, userId, type) {
 }
 
 export function registerAccounts(context, { investor: router }) {
-  router.get('/accounts', ({ session }, response) => {
+  router.get('/accounts', ({ session, query }, response) => {
+    const paging = parseInput(offsetPageQuerySchema, query);
     const accounts = listUserAccounts(context, session.userId);
-    const items = accounts.map((account) => serializeAccount(context, account));
-    response.json({ items, next: null });
+    response.json(
+      createOffsetPage(accounts, paging, (account) => serializeAccount(context, account)),
+    );
   });
 
   router.post('/accounts', requireApprovedIdentity, async ({ session, body }, response) => {

@@ -8,11 +8,7 @@ import { requireAsset } from '../market/assets.js';
 import { describeSource, ensureAnySourceHistory } from '../meter/sources.js';
 import { runWorkerTask } from '../meter/workerPool.js';
 
-// An empty parameter, as in "?from=&to=", counts as absent.
-const dateSchema = z.preprocess(
-  (text) => text || undefined,
-  z.iso.date('Write dates like 2010-01-31.').optional(),
-);
+const dateSchema = z.iso.date('Write dates like 2010-01-31.').optional();
 
 const querySchema = z
   .object({

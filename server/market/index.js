@@ -13,7 +13,7 @@ import { addWatchlistRoutes } from './watchlistRoutes.js';
 
 const assetQuerySchema = offsetPageQuerySchema.extend({
   q: z.string().max(100).optional(),
-  class: z.enum(['', ...ASSET_CLASSES]).optional(),
+  class: z.enum(ASSET_CLASSES).optional(),
 });
 
 const quoteQuerySchema = offsetPageQuerySchema.extend({
