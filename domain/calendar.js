@@ -1,13 +1,13 @@
 import { getHolidays } from './holidays.js';
 import { memoize } from './memoize.js';
-import { addDays, getNewYorkDate, getNewYorkTimeMs, parseDate } from './time.js';
+import { addDays, getNewYorkDate, getNewYorkTimeMs, getYear, parseDate } from './time.js';
 
 const FRIDAY = 5;
 
 const getNextDate = memoize((date) => addDays(date, 1));
 
 function getHolidaysForDate(date) {
-  return getHolidays(Number(date.slice(0, 4)));
+  return getHolidays(getYear(date));
 }
 
 export const isTradingDay = memoize(

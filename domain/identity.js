@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parseBirthDate } from './birthDate.js';
-import { getNewYorkDate } from './time.js';
+import { getNewYorkDate, getYear } from './time.js';
 import { createDigitsSchema } from './typedDigits.js';
 import { findStateCode } from './usStates.js';
 
@@ -53,7 +53,7 @@ export const kycRequestSchema = z.object({
 
 function getAge(dob, date) {
   const hasHadBirthday = date.slice(5) >= dob.slice(5);
-  return Number(date.slice(0, 4)) - Number(dob.slice(0, 4)) - (hasHadBirthday ? 0 : 1);
+  return getYear(date) - getYear(dob) - (hasHadBirthday ? 0 : 1);
 }
 
 export function checkAdult(dob, nowMs) {

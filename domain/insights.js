@@ -1,7 +1,7 @@
 import { formatAssetLabel } from './assets.js';
 import { NOT_ADVICE } from './disclosures.js';
 import { formatCents } from './formatNumber.js';
-import { sumBy } from './portfolio.js';
+import { sumValueCents } from './portfolio.js';
 import { DAY_MS } from './time.js';
 
 const MAX_INSIGHT_COUNT = 3;
@@ -12,10 +12,6 @@ const SHORT_SECTOR_NAMES = { 'Information Technology': 'Tech' };
 
 function findLargest(items) {
   return [...items].sort((first, second) => second.valueCents - first.valueCents)[0];
-}
-
-function sumValues(positions) {
-  return sumBy(positions, ({ valueCents }) => valueCents);
 }
 
 function findSellRating(positions) {
@@ -37,7 +33,11 @@ function findLargestSector(positions) {
     .filter((name) => !DIVERSIFIED_SECTORS.includes(name))
     .map((name) => {
       const members = positions.filter(({ asset }) => asset.sector === name);
-      return { name, assets: members.map(({ asset }) => asset), valueCents: sumValues(members) };
+      return {
+        name,
+        assets: members.map(({ asset }) => asset),
+        valueCents: sumValueCents(members),
+      };
     });
   return findLargest(sectors.filter(({ valueCents }) => valueCents > 0));
 }
@@ -45,7 +45,7 @@ function findLargestSector(positions) {
 function findConcentration(positions) {
   const sector = findLargestSector(positions);
   if (!sector) return null;
-  const sharePct = Math.round((100 * sector.valueCents) / sumValues(positions));
+  const sharePct = Math.round((100 * sector.valueCents) / sumValueCents(positions));
   if (sharePct < MIN_CONCENTRATION_PCT) return null;
 
   const insight = { kind: 'concentration', sharePct };

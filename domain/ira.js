@@ -1,5 +1,5 @@
 import { formatCents } from './formatNumber.js';
-import { getNewYorkDate, getNewYorkYear } from './time.js';
+import { getNewYorkDate, getNewYorkYear, getYear } from './time.js';
 
 const CATCH_UP_AGE = 50;
 const PRIOR_YEAR_DEADLINE = '04-15';
@@ -16,7 +16,7 @@ export function getContributionLimitCents({ limits, taxYear, dob }) {
   const years = Object.keys(limits).map(Number);
   const earlierYears = years.filter((year) => year <= taxYear);
   const limit = limits[earlierYears.length > 0 ? Math.max(...earlierYears) : Math.min(...years)];
-  const age = taxYear - Number(dob.slice(0, 4));
+  const age = taxYear - getYear(dob);
   return age >= CATCH_UP_AGE ? limit.age50Cents : limit.standardCents;
 }
 

@@ -5,6 +5,10 @@ export function sumBy(items, getValue) {
   return items.reduce((total, item) => total + getValue(item), 0);
 }
 
+export function sumValueCents(positions) {
+  return sumBy(positions, ({ valueCents }) => valueCents);
+}
+
 export function getGainCents({ valueCents, netDepositCents }) {
   return valueCents - netDepositCents;
 }

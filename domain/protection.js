@@ -1,13 +1,11 @@
 import { isToken } from './assets.js';
 import { formatWholeDollars } from './formatNumber.js';
-import { sumBy } from './portfolio.js';
+import { sumBy, sumValueCents } from './portfolio.js';
 
 const INSURED_CENTS_PER_BANK = 250_000_00;
 const MAX_INSURED_CENTS = 1_000_000_00;
 
-const sumCents = (records, field) => sumBy(records, (record) => record[field]);
-
-export function getInsuredLimitCents(bankCount) {
+function getInsuredLimitCents(bankCount) {
   return Math.min(MAX_INSURED_CENTS, bankCount * INSURED_CENTS_PER_BANK);
 }
 
@@ -28,10 +26,10 @@ export function describeInsuredLimit(bankCount) {
  * the banks, so it counts; a pending deposit does not. A Bitcoin ETF is a security.
  */
 export function splitByProtection({ accounts, holdings, bankCount }) {
-  const cashCents = sumCents(accounts, 'cashCents');
-  const holdingsCents = sumCents(holdings, 'valueCents');
+  const cashCents = sumBy(accounts, (account) => account.cashCents);
+  const holdingsCents = sumValueCents(holdings);
   const tokenHoldings = holdings.filter(({ asset }) => isToken(asset));
-  const tokensCents = sumCents(tokenHoldings, 'valueCents');
+  const tokensCents = sumValueCents(tokenHoldings);
   const insuredCashCents = Math.min(cashCents, getInsuredLimitCents(bankCount));
   return {
     insuredCashCents,

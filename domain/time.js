@@ -31,8 +31,12 @@ export function getNewYorkPeriod(timeMs) {
   return getNewYorkDate(timeMs).slice(0, 7);
 }
 
+export function getYear(date) {
+  return Number(date.slice(0, 4));
+}
+
 export function getNewYorkYear(timeMs) {
-  return Number(getNewYorkDate(timeMs).slice(0, 4));
+  return getYear(getNewYorkDate(timeMs));
 }
 
 const parseNewYorkTime = memoize((localTime) =>
@@ -51,3 +55,6 @@ export function addDays(date, dayCount) {
 export function addMonths(period, monthCount) {
   return parseDate(period).plus({ months: monthCount }).toFormat('yyyy-MM');
 }
+
+/** The first instant after `period`. */
+export const getPeriodEndMs = memoize((period) => getNewYorkTimeMs(`${addMonths(period, 1)}-01`));

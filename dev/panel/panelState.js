@@ -4,14 +4,7 @@ import { formatCents, formatPrice, formatQuantity } from '../../domain/formatNum
 import { formatClockTime, formatDateTime, formatWeekdayDate } from '../../domain/formatTime.js';
 import { isPricePastCap } from '../../domain/orderProgress.js';
 import { describeOrder } from '../../domain/orderText.js';
-import {
-  DAY_MS,
-  HOUR_MS,
-  addMonths,
-  getNewYorkPeriod,
-  getNewYorkTimeMs,
-  toIsoTime,
-} from '../../domain/time.js';
+import { DAY_MS, HOUR_MS, getNewYorkPeriod, getPeriodEndMs, toIsoTime } from '../../domain/time.js';
 import { getAssetSummary, listAssets } from '../../server/market/assets.js';
 import { findQuote } from '../../server/market/quotes.js';
 import { MAGIC_INPUTS } from '../partner/magicInputs.js';
@@ -23,7 +16,7 @@ function describeClock(nowMs) {
   const now = toIsoTime(nowMs);
   const isMarketOpen = isStockMarketOpen(nowMs);
   const { opensAtMs, closesAtMs } = getCurrentOrNextSession(nowMs);
-  const nextMonthMs = getNewYorkTimeMs(`${addMonths(getNewYorkPeriod(nowMs), 1)}-01`);
+  const nextMonthMs = getPeriodEndMs(getNewYorkPeriod(nowMs));
   const moves = [
     ['+1 hour', nowMs + HOUR_MS],
     ['+1 day', nowMs + DAY_MS],

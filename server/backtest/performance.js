@@ -1,11 +1,11 @@
 import { STARTING_DOLLARS } from '../../domain/backtest.js';
+import { roundToPercent } from '../../domain/percent.js';
 import { DAY_MS } from '../../domain/time.js';
 import { computeMaxDrawdown, computeMean, computeStandardDeviation } from '../meter/statistics.js';
 
 const YEAR_MS = 365.25 * DAY_MS;
 
 export const toCents = (dollars) => Math.round(dollars * 100);
-export const toPercent = (ratio) => Math.round(ratio * 10_000) / 100;
 
 /** Summarizes a simulation. A period under a year is too short to have a yearly return. */
 export function measurePerformance(dates, { values, trades }) {
@@ -15,8 +15,8 @@ export function measurePerformance(dates, { values, trades }) {
   const dailySharpeRatio = computeMean(returns) / computeStandardDeviation(returns) || 0;
   return {
     endCents: toCents(values.at(-1)),
-    yearlyReturnPct: yearCount < 1 ? null : toPercent(growthRatio ** (1 / yearCount) - 1),
-    worstFallPct: toPercent(computeMaxDrawdown(Float64Array.of(STARTING_DOLLARS, ...values))),
+    yearlyReturnPct: yearCount < 1 ? null : roundToPercent(growthRatio ** (1 / yearCount) - 1),
+    worstFallPct: roundToPercent(computeMaxDrawdown(Float64Array.of(STARTING_DOLLARS, ...values))),
     sharpeRatio: Math.round(100 * dailySharpeRatio * Math.sqrt(dates.length / yearCount)) / 100,
     tradeCount: trades.length,
   };

@@ -1,7 +1,8 @@
 import { STARTING_DOLLARS } from '../../domain/backtest.js';
 import { roundPrice } from '../../domain/decimal.js';
+import { roundToPercent } from '../../domain/percent.js';
 import { sampleEvenly } from '../history/sampleEvenly.js';
-import { measurePerformance, toCents, toPercent } from './performance.js';
+import { measurePerformance, toCents } from './performance.js';
 import { runBacktest } from './runBacktest.js';
 
 const MAX_CURVE_POINT_COUNT = 120;
@@ -12,7 +13,7 @@ function listYearlyReturns(points) {
   return [...yearEndPoints].map(([year, point], index, entries) => {
     const previousPoint = entries[index - 1]?.[1];
     const getReturnPct = (strategy) =>
-      toPercent(point[strategy] / (previousPoint?.[strategy] ?? STARTING_DOLLARS) - 1);
+      roundToPercent(point[strategy] / (previousPoint?.[strategy] ?? STARTING_DOLLARS) - 1);
     return {
       year: Number(year),
       meterReturnPct: getReturnPct('meter'),

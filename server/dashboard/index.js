@@ -1,10 +1,7 @@
-import { z } from 'zod';
-import { CHART_RANGES } from '../history/priceChart.js';
+import { chartQuerySchema } from '../history/priceChart.js';
 import { parseInput } from '../http/validation.js';
 import { listPortfolioPoints } from './portfolioChart.js';
 import { getDashboardSummary } from './summary.js';
-
-const chartQuerySchema = z.object({ range: z.enum(CHART_RANGES).default('1D') });
 
 export function registerDashboard(context, { investor: router }) {
   router.get('/dashboard', ({ session }, response) => {

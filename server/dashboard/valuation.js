@@ -1,7 +1,8 @@
 import { getValueCents } from '../../domain/decimal.js';
-import { sumBy } from '../../domain/portfolio.js';
-import { getNewYorkDate, getNewYorkTimeMs, toIsoTime } from '../../domain/time.js';
+import { sumBy, sumValueCents } from '../../domain/portfolio.js';
+import { toIsoTime } from '../../domain/time.js';
 import { getBalancesBefore } from '../cash/cashHistory.js';
+import { getStartOfTodayMs } from '../history/barDates.js';
 import { listPositionsBefore } from '../holdings/holdingHistory.js';
 import { getHolding } from '../holdings/holdings.js';
 import { findQuote } from '../market/quotes.js';
@@ -28,7 +29,7 @@ export function valuePortfolio(context, accounts, isoTime, findPrice) {
   );
   const netCashCents = sumBy(balances, ({ cashCents, debtCents }) => cashCents - debtCents);
   return {
-    valueCents: netCashCents + sumBy(positions, ({ valueCents }) => valueCents),
+    valueCents: netCashCents + sumValueCents(positions),
     netDepositCents: sumBy(balances, ({ netDepositCents }) => netDepositCents),
     netCashCents,
     positions,
@@ -41,8 +42,8 @@ export function valuePortfolioNow(context, accounts) {
   return valuePortfolio(context, accounts, MAX_ISO_TIME, findPrice);
 }
 
-export function getDayStartAt({ clock }) {
-  return toIsoTime(getNewYorkTimeMs(getNewYorkDate(clock.now())));
+export function getDayStartAt(context) {
+  return toIsoTime(getStartOfTodayMs(context));
 }
 
 /** The price at the last midnight. A quote from before it has not moved today. */

@@ -1,13 +1,10 @@
-import { z } from 'zod';
 import { SECOND_MS } from '../../domain/time.js';
 import { parseInput } from '../http/validation.js';
 import { requireAsset } from '../market/assets.js';
 import { ensureHistory } from './dailyBars.js';
 import { runForEachTradableAsset } from './forEachAsset.js';
 import { getKeyStats } from './keyStats.js';
-import { CHART_RANGES, getPriceChart } from './priceChart.js';
-
-const chartQuerySchema = z.object({ range: z.enum(CHART_RANGES).default('1D') });
+import { chartQuerySchema, getPriceChart } from './priceChart.js';
 
 export function registerHistory(context, { investor: router }) {
   router.get('/assets/:symbol/chart', async (request, response) => {

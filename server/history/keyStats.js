@@ -1,3 +1,4 @@
+import { roundToPercent } from '../../domain/percent.js';
 import { parseDate } from '../../domain/time.js';
 import { findQuote } from '../market/quotes.js';
 import { getLastFinishedDate } from './barDates.js';
@@ -54,9 +55,7 @@ export async function getKeyStats(context, asset) {
   return {
     ...findPriceRange([stats.yearHigh, stats.yearLow, price]),
     averageVolume: stats.averageVolume,
-    yearChangePct: hasYearChange
-      ? Math.round((price / stats.yearAgoClose - 1) * 10_000) / 100
-      : null,
+    yearChangePct: hasYearChange ? roundToPercent(price / stats.yearAgoClose - 1) : null,
     firstBarDate: stats.firstBarDate,
   };
 }

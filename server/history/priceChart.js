@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { getNewYorkDate, getNewYorkTimeMs, parseDate, toIsoTime } from '../../domain/time.js';
 import { findQuote } from '../market/quotes.js';
 import { getLastFinishedDate, getLatestSessionDate } from './barDates.js';
@@ -7,7 +8,10 @@ import { ensureAnyHistory, findClose } from './dailyBars.js';
 import { listIntradayPrices } from './intradayPrices.js';
 import { sampleEvenly } from './sampleEvenly.js';
 
-export const CHART_RANGES = ['1D', '1W', '1M', '1Y', 'ALL'];
+export const chartQuerySchema = z.object({
+  range: z.enum(['1D', '1W', '1M', '1Y', 'ALL']).default('1D'),
+});
+
 const DAILY_RANGE_DURATIONS = { '1M': { months: 1 }, '1Y': { years: 1 }, ALL: { years: 200 } };
 const MAX_POINT_COUNT = 199;
 

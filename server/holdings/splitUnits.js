@@ -2,7 +2,7 @@
 import { Decimal, floorQuantity } from '../../domain/decimal.js';
 
 /** The units that a position is in. They lag behind the asset's while a split is pending. */
-export function getPositionSplitCount({ db }, { accountId, symbol }) {
+function getPositionSplitCount({ db }, { accountId, symbol }) {
   return db.get(
     `SELECT coalesce(
        (SELECT min(splitCount) - 1 FROM pending_splits WHERE accountId = ? AND symbol = assets.symbol),

@@ -1,4 +1,5 @@
 import { MAX_SCORE } from '../../domain/meter.js';
+import { getYear } from '../../domain/time.js';
 import { FACTORS } from './factors/index.js';
 
 const MAX_ABSOLUTE_VALUE = 3;
@@ -31,7 +32,7 @@ export function decompressScore(score) {
 
 /** The newest fit that was possible on `date`, or undefined before the first. */
 export function findYearlyFit(model, date) {
-  const year = Number(date.slice(0, 4));
+  const year = getYear(date);
   return model.fits.findLast((fit) => fit.year <= year);
 }
 

@@ -1,6 +1,6 @@
 // Plain loops, because a backtest calls these about a million times. NaN inputs give NaN.
 
-export function computeSum(values) {
+function computeSum(values) {
   let sum = 0;
   for (let index = 0; index < values.length; index += 1) sum += values[index];
   return sum;

@@ -1,20 +1,17 @@
 // Amounts come from the books as they stood during the month, so later postings change none.
 import { getValueCents } from '../../domain/decimal.js';
 import { memoize } from '../../domain/memoize.js';
+import { sumBy } from '../../domain/portfolio.js';
 import {
   calculateInterestCents,
   calculateMatchCents,
   calculateMonthlyFeeCents,
 } from '../../domain/rates.js';
-import { addMonths, getNewYorkTimeMs, toIsoTime } from '../../domain/time.js';
+import { getPeriodEndMs, toIsoTime } from '../../domain/time.js';
 import { listUserAccounts } from '../accounts/accounts.js';
 import { getBalancesBefore, sumEndOfDayCashCents } from '../cash/cashHistory.js';
 import { listPositionsBefore } from '../holdings/holdingHistory.js';
 import { requireFinalClose } from './closes.js';
-
-const getPeriodEndMs = memoize((period) => getNewYorkTimeMs(`${addMonths(period, 1)}-01`));
-
-const sumCents = (amounts) => amounts.reduce((total, cents) => total + cents, 0);
 
 // A deposit returned before `endAt` is left out: the cash and debt at `endAt` already reflect it.
 function sumDepositsReturnedSince({ db }, accountId, endAt) {
@@ -39,17 +36,15 @@ export function createAmountCalculators(context, period) {
 
   function getBalanceCents({ id }) {
     const { cashCents, debtCents } = getBalancesBefore(context, id, endAt);
-    const holdingsCents = sumCents(
-      listPositionsBefore(context, id, endAt).map(({ symbol, quantity }) =>
-        getValueCents(quantity, getClose(symbol)),
-      ),
+    const holdingsCents = sumBy(listPositionsBefore(context, id, endAt), ({ symbol, quantity }) =>
+      getValueCents(quantity, getClose(symbol)),
     );
     return cashCents + holdingsCents - debtCents - sumDepositsReturnedSince(context, id, endAt);
   }
 
   function getMatchCents({ type, userId }) {
     if (type !== 'individual') return 0;
-    return calculateMatchCents(sumCents(listUserAccounts(context, userId).map(getBalanceCents)));
+    return calculateMatchCents(sumBy(listUserAccounts(context, userId), getBalanceCents));
   }
 
   return {

@@ -1,4 +1,5 @@
 import { listFinishedPeriods } from '../../domain/monthEnd.js';
+import { sumBy } from '../../domain/portfolio.js';
 import { LIFE_COVER_CENTS } from '../../domain/rates.js';
 import { listUserAccounts } from '../accounts/accounts.js';
 import { getNowIso } from '../clock.js';
@@ -55,7 +56,7 @@ export function getMatchStatus(context, userId) {
     lifeCoverCents: enrolled ? LIFE_COVER_CENTS : 0,
     lastMatchCents: creditedMatches[0]?.amountCents ?? 0,
     lastMatchPeriod: creditedMatches[0]?.period ?? null,
-    totalMatchCents: creditedMatches.reduce((total, match) => total + match.amountCents, 0),
+    totalMatchCents: sumBy(creditedMatches, ({ amountCents }) => amountCents),
     items: account ? listRecentMatches(context, account, creditedMatches) : [],
   };
 }

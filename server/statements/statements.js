@@ -1,9 +1,9 @@
 // A statement goes by posting time, not by an entry's `period`, so a finished month never changes.
 import { listFinishedPeriods } from '../../domain/monthEnd.js';
 import {
-  addMonths,
   getNewYorkPeriod,
   getNewYorkTimeMs,
+  getPeriodEndMs,
   parseDate,
   toIsoTime,
 } from '../../domain/time.js';
@@ -13,7 +13,7 @@ import { createPage } from '../http/paging.js';
 function getPeriodBounds(period) {
   return {
     startAt: toIsoTime(getNewYorkTimeMs(`${period}-01`)),
-    endAt: toIsoTime(getNewYorkTimeMs(`${addMonths(period, 1)}-01`)),
+    endAt: toIsoTime(getPeriodEndMs(period)),
   };
 }
 

@@ -1,3 +1,4 @@
+import { submitCompletedTransfer, submitOrder } from './investorSteps.js';
 import { startTestStack } from './testStack.js';
 
 /**
@@ -12,26 +13,19 @@ export async function startInvestorScenario(testContext) {
   testContext.after(stack.stop);
   const { sandbox } = stack;
   const investor = await stack.createInvestor({ cashCents: 1000_00 });
-  const { api, accountId, email } = investor;
+  const { email } = investor;
   const publishQuote = (price, symbol = 'INTC') => sandbox.post('/quotes', { symbol, price });
   await publishQuote('40');
 
-  function placeOrder({ price, ...terms }) {
-    const defaults = { accountId, symbol: 'INTC', side: 'buy', type: 'limit' };
-    return api.post('/orders', { ...defaults, ...terms, limitPrice: price });
-  }
+  const placeOrder = ({ price, ...terms }) =>
+    submitOrder(investor, { quantity: null, ...terms, limitPrice: price });
+  const completeTransfer = (terms) => submitCompletedTransfer(stack, investor, terms);
 
   async function executeTrade(terms) {
     await publishQuote(terms.price, terms.symbol);
     const order = await placeOrder(terms);
     await sandbox.post(`/orders/${order.id}/fill`, { price: terms.price });
     return order;
-  }
-
-  async function completeTransfer(terms) {
-    const transfer = await api.post('/transfers', { accountId, direction: 'deposit', ...terms });
-    await sandbox.post(`/transfers/${transfer.id}/complete`);
-    return transfer;
   }
 
   return {

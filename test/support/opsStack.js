@@ -1,4 +1,6 @@
 import { createUser } from '../../server/auth/users.js';
+import { submitCompletedTransfer, submitFilledOrder, submitOrder } from './investorSteps.js';
+import { IDENTITY } from './onboarding.js';
 import { startTestStack } from './testStack.js';
 
 /** April has 30 days. */
@@ -8,34 +10,19 @@ export const APRIL_STACK_OPTIONS = {
   historyYears: 0,
 };
 
-const IDENTITY = {
-  legalName: 'Priya Raman',
-  dob: '1987-09-23',
-  address: { line1: '48 Linden Street', city: 'Columbus', state: 'OH', postalCode: '43215' },
-  employment: 'employed',
-  riskTolerance: 'medium',
-};
-
 /** A staff client for `stack`, and the steps that Ops tests share. */
 export async function createOpsSteps(stack) {
   const { sandbox } = stack;
   const staff = await stack.createStaff();
 
-  async function placeBuy({ api, accountId }, quantity, limitPrice) {
-    const terms = { symbol: 'INTC', side: 'buy', type: 'limit', quantity, limitPrice };
-    return api.post('/orders', { accountId, ...terms });
-  }
+  const placeBuy = (investor, quantity, limitPrice) =>
+    submitOrder(investor, { quantity, limitPrice });
+  const completeDeposit = (investor, amountCents) =>
+    submitCompletedTransfer(stack, investor, { amountCents });
 
   async function buyShares(investor, quantity, price) {
     await sandbox.post('/quotes', { symbol: 'INTC', price });
-    const order = await placeBuy(investor, quantity, price);
-    await sandbox.post(`/orders/${order.id}/fill`, { price });
-  }
-
-  async function completeDeposit({ api, accountId }, amountCents) {
-    const transfer = await api.post('/transfers', { accountId, direction: 'deposit', amountCents });
-    await sandbox.post(`/transfers/${transfer.id}/complete`);
-    return transfer;
+    await submitFilledOrder(stack, investor, { quantity, limitPrice: price });
   }
 
   async function postRun(kind, period = '2027-04') {
@@ -52,7 +39,7 @@ export async function createOpsSteps(stack) {
     const api = stack.createClient(
       await context.db.write(() => context.sessions.createSession(id)),
     );
-    await api.post('/kyc', { ...IDENTITY, ssn });
+    await api.post('/kyc', { ...IDENTITY, legalName: 'Priya Raman', ssn });
     return { userId: id, email, api };
   }
 

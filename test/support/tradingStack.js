@@ -1,16 +1,10 @@
 import { after, before } from 'node:test';
 import { MINUTE_MS, toIsoTime } from '../../domain/time.js';
+import { buildOrder, submitFilledOrder, submitOrder } from './investorSteps.js';
 import { getAccount } from './opsStack.js';
 import { startTestStack } from './testStack.js';
 
 const STACK_OPTIONS = { symbols: ['INTC', 'BRK.A', 'BTC', 'BTC-USD', 'SHIB-USD'], historyYears: 0 };
-const DEFAULT_ORDER = {
-  symbol: 'INTC',
-  side: 'buy',
-  type: 'limit',
-  quantity: '2',
-  limitPrice: '30',
-};
 
 export const MARKET_ORDER = { type: 'market', limitPrice: null };
 
@@ -18,14 +12,13 @@ export const MARKET_ORDER = { type: 'market', limitPrice: null };
 async function createTrader(stack, cashCents) {
   const investor = await stack.createInvestor({ cashCents });
   const { api, accountId } = investor;
-  const buildOrder = (fields) => ({ ...DEFAULT_ORDER, accountId, ...fields });
-  const placeOrder = (fields) => api.post('/orders', buildOrder(fields));
 
   return {
     ...investor,
-    placeOrder,
+    placeOrder: (fields) => submitOrder(investor, fields),
+    completeTrade: (fields) => submitFilledOrder(stack, investor, fields),
     requestOrder: (fields, headers) =>
-      api.request('POST', '/orders', { body: buildOrder(fields), headers }),
+      api.request('POST', '/orders', { body: buildOrder(investor, fields), headers }),
     getOrder: ({ id }) => api.get(`/orders/${id}`),
     getAccount: () => getAccount(investor),
     getHolding: (symbol = 'INTC') => api.get(`/accounts/${accountId}/holdings/${symbol}`),
@@ -35,13 +28,6 @@ async function createTrader(stack, cashCents) {
       await stack.sandbox.post('/sync');
       await api.delete(`/orders/${id}`);
       await stack.sandbox.post('/sync');
-    },
-
-    /** Places an order and fills it at its limit. */
-    async completeTrade(fields) {
-      const order = await placeOrder(fields);
-      await stack.sandbox.post(`/orders/${order.id}/fill`, { price: order.limitPrice });
-      return order;
     },
 
     /** Resolves to [the order's status, available cents, held cents]. */

@@ -1,5 +1,6 @@
 import { Matrix, solve } from 'ml-matrix';
 import { LABEL_THRESHOLD } from '../../../domain/meter.js';
+import { getYear } from '../../../domain/time.js';
 import { computeFactorRows } from '../factorRows.js';
 import { FACTORS } from '../factors/index.js';
 import { computeWeightedSum, decompressScore, limitOutlier, standardizeValues } from '../score.js';
@@ -20,7 +21,7 @@ function collectSamples({ series, marketSeries }, horizonBarCount) {
     if (index % SAMPLE_INTERVAL_BAR_COUNT !== 0 || exitIndex >= dates.length) return [];
     const forwardReturn = Math.log(opens[exitIndex] / opens[index + 1]);
     const outcome = limitOutlier(forwardReturn / (volatility * Math.sqrt(horizonBarCount)));
-    return [{ rawValues, outcome, outcomeYear: Number(dates[exitIndex].slice(0, 4)) }];
+    return [{ rawValues, outcome, outcomeYear: getYear(dates[exitIndex]) }];
   });
 }
 
