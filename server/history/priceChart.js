@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { getNewYorkDate, getNewYorkTimeMs, parseDate, toIsoTime } from '../../domain/time.js';
+import {
+  addDays,
+  getNewYorkDate,
+  getNewYorkTimeMs,
+  parseDate,
+  toIsoTime,
+} from '../../domain/time.js';
 import { findQuote } from '../market/quotes.js';
 import { getLastFinishedDate, getLatestSessionDate } from './barDates.js';
 import { listAppliedSplits, scaleToCurrentUnit } from './barStore.js';
@@ -14,6 +20,7 @@ export const chartQuerySchema = z.object({
 
 const DAILY_RANGE_DURATIONS = { '1M': { months: 1 }, '1Y': { years: 1 }, ALL: { years: 200 } };
 const MAX_POINT_COUNT = 199;
+const MAX_MARKET_CLOSURE_DAYS = 7;
 
 /** Ends `prices` with the quote, unless they already reach past it. */
 function appendQuote(prices, quote) {
@@ -21,16 +28,12 @@ function appendQuote(prices, quote) {
   return [...prices.filter(({ at }) => at < quote.asOf), { at: quote.asOf, price: quote.price }];
 }
 
-function hasSimulatedQuotes({ db }, symbol) {
-  const state = db.get('SELECT simulatedFrom FROM history_states WHERE symbol = ?', symbol);
-  return state.simulatedFrom !== null;
-}
-
-/** In a range without bars, such as a long halt, the last close before it stands. */
-function readFlatChart(context, { symbol }, dates) {
-  const price = findClose(context, symbol, dates[0]);
-  const points = price === null ? [] : dates.map((at) => ({ at, price }));
-  return { points, isSimulated: hasSimulatedQuotes(context, symbol) };
+/** If a range starts in a long gap without bars, such as a halt, the earlier close spans the gap. */
+function listLeadingGapPoints(context, { symbol }, { firstDate, firstBarDate }) {
+  if (firstBarDate <= addDays(firstDate, MAX_MARKET_CLOSURE_DAYS)) return [];
+  const price = findClose(context, symbol, firstDate);
+  if (price === null) return [];
+  return [firstDate, addDays(firstBarDate, -1)].map((at) => ({ at, price }));
 }
 
 function readDailyChart(context, asset, range) {
@@ -41,13 +44,15 @@ function readDailyChart(context, asset, range) {
      WHERE symbol = :symbol AND date BETWEEN :firstDate AND :lastDate ORDER BY date`,
     { symbol: asset.symbol, firstDate, lastDate },
   );
-  if (bars.length === 0) return readFlatChart(context, asset, [firstDate, lastDate]);
+  const firstBarDate = bars[0]?.date ?? addDays(lastDate, 1);
+  const gapPoints = listLeadingGapPoints(context, asset, { firstDate, firstBarDate });
   const splits = listAppliedSplits(context, asset.symbol);
+  const barPoints = sampleEvenly(bars, MAX_POINT_COUNT - gapPoints.length).map((bar) => ({
+    at: bar.date,
+    price: scaleToCurrentUnit(bar.close, bar.splitCount, splits),
+  }));
   return {
-    points: sampleEvenly(bars, MAX_POINT_COUNT).map((bar) => ({
-      at: bar.date,
-      price: scaleToCurrentUnit(bar.close, bar.splitCount, splits),
-    })),
+    points: [...gapPoints, ...barPoints],
     isSimulated: bars.some((bar) => bar.isSimulated),
   };
 }
@@ -64,14 +69,15 @@ async function getDailyChart(context, asset, range) {
 }
 
 async function getIntradayChart(context, asset, range) {
-  const { clock } = context;
+  const { db, clock } = context;
   const prices = await listIntradayPrices(context, asset.symbol);
   const weekPoints = appendQuote(prices, findQuote(context, asset.symbol));
   const dayStartAt = toIsoTime(getNewYorkTimeMs(getLatestSessionDate(asset, clock.now())));
   const points = range === '1D' ? weekPoints.filter(({ at }) => at >= dayStartAt) : weekPoints;
+  const state = db.get('SELECT simulatedFrom FROM history_states WHERE symbol = ?', asset.symbol);
   return {
     points: sampleEvenly(points, MAX_POINT_COUNT),
-    isSimulated: hasSimulatedQuotes(context, asset.symbol),
+    isSimulated: state.simulatedFrom !== null,
   };
 }
 
