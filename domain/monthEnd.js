@@ -1,8 +1,11 @@
 import { formatMonth } from './formatTime.js';
+import { memoize } from './memoize.js';
 import { addMonths, getNewYorkPeriod } from './time.js';
 
 export const RUN_KIND_LABELS = { interest: 'Interest', fee: 'Account fee', match: 'Match' };
 export const RUN_KINDS = Object.keys(RUN_KIND_LABELS);
+
+const getPreviousPeriod = memoize((period) => addMonths(period, -1));
 
 /** "Interest for January 2027", which is also the description of the run's ledger entries. */
 export function describeRun({ kind, period }) {
@@ -11,8 +14,9 @@ export function describeRun({ kind, period }) {
 
 /** The last `periodCount` finished months, newest first. */
 export function listFinishedPeriods(nowMs, periodCount) {
-  const currentPeriod = getNewYorkPeriod(nowMs);
-  return Array.from({ length: periodCount }, (_, index) => addMonths(currentPeriod, -1 - index));
+  const periods = [getNewYorkPeriod(nowMs)];
+  while (periods.length <= periodCount) periods.push(getPreviousPeriod(periods.at(-1)));
+  return periods.slice(1);
 }
 
 export function checkPeriodFinished(period, nowMs) {

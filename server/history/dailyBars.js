@@ -56,6 +56,7 @@ export function findClose(context, symbol, date) {
     date,
   );
   if (!bar) return null;
+  if (bar.splitCount === findAsset(context, symbol).splitCount) return bar.close;
   return scaleToCurrentUnit(bar.close, bar.splitCount, listAppliedSplits(context, symbol));
 }
 

@@ -4,6 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { memoize } from '../../domain/memoize.js';
 import { MIN_BAR_COUNT } from '../../domain/meter.js';
 import { buildBacktestReport } from '../backtest/report.js';
+import { createStatementRunner } from '../db/statements.js';
 import { readBarSeries } from '../history/barSeries.js';
 import { explainLatestScore } from './explainScore.js';
 import { readModelFile } from './modelFile.js';
@@ -16,10 +17,8 @@ const scoredHistories = new LRUCache({ max: 32 });
 /** Calls `read` on one snapshot. No connection stays open, so the server's is the last to close. */
 function readSnapshot(databasePath, read) {
   const connection = new Database(databasePath, { readonly: true });
-  const prepareStatement = memoize((sql) => connection.prepare(sql));
-  const db = { all: (sql, parameters) => prepareStatement(sql).all(parameters) };
   try {
-    return connection.transaction(read)({ db });
+    return connection.transaction(read)({ db: createStatementRunner(connection) });
   } finally {
     connection.close();
   }

@@ -10,6 +10,8 @@ export function runWorkerTask({ db }, name, input) {
     minThreads: 1,
     maxThreads: 2,
     idleTimeout: MINUTE_MS,
+    // V8 lets garbage grow in proportion to these limits. A worker needs about 40 MB.
+    resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
   });
   return pool.run({ databasePath: db.filePath, ...input }, { name });
 }

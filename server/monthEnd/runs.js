@@ -38,9 +38,10 @@ function insertRun(context, { period, kind, staffId, isPreview }) {
   const { db, clock, scheduler } = context;
   throwIfRefused(checkPeriodFinished(period, clock.now()));
   db.afterCommit(() => scheduler.triggerJob(MONTH_END_JOB_NAME));
+  // Accounts are never deleted, so the last rowid counts them without a scan.
   return db.get(
     `INSERT INTO month_end_runs (id, period, kind, isPreview, staffId, createdAt, accountCount)
-     VALUES (?, ?, ?, ?, ?, ?, (SELECT count(*) FROM accounts)) RETURNING *`,
+     VALUES (?, ?, ?, ?, ?, ?, (SELECT coalesce(max(rowid), 0) FROM accounts)) RETURNING *`,
     ...[createId(), period, kind, Number(isPreview), staffId, getNowIso(context)],
   );
 }
