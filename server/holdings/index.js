@@ -5,7 +5,7 @@ import { parseInput } from '../http/validation.js';
 import { getAssetSummary, requireAsset } from '../market/assets.js';
 import { findQuote } from '../market/quotes.js';
 import { getHolding, getSellableQuantity, listOldestLots, listOpenHoldings } from './holdings.js';
-import { getQuantityInQuoteUnits } from './splitUnits.js';
+import { getQuantityInQuoteUnits, listPendingSplits, scaleQuantity } from './splitUnits.js';
 
 function getUnitCost(costCents, quantity) {
   return quantity === '0' ? null : roundPrice(convertToDollars(costCents).div(quantity)).toString();
@@ -13,12 +13,14 @@ function getUnitCost(costCents, quantity) {
 
 function serializeHolding(context, holding) {
   const quote = findQuote(context, holding.symbol);
+  const quantityInQuoteUnits = getQuantityInQuoteUnits(context, holding);
   const valueCents = quote
-    ? getValueCents(getQuantityInQuoteUnits(context, holding), quote.price)
+    ? getValueCents(quantityInQuoteUnits, quote.price)
     : holding.costBasisCents;
   return {
     ...holding,
     asset: getAssetSummary(context, holding.symbol),
+    quantityInQuoteUnits,
     sellableQuantity: getSellableQuantity(context, holding),
     averageCost: getUnitCost(holding.costBasisCents, holding.quantity),
     valueCents,
@@ -26,8 +28,12 @@ function serializeHolding(context, holding) {
   };
 }
 
-function serializeLot(lot) {
-  return { ...lot, unitCost: getUnitCost(lot.costCents, lot.quantity) };
+function serializeLot(lot, pendingSplits) {
+  return {
+    ...lot,
+    quantityInQuoteUnits: pendingSplits.reduce(scaleQuantity, lot.quantity),
+    unitCost: getUnitCost(lot.costCents, lot.quantity),
+  };
 }
 
 export function registerHoldings(context, { investor: router }) {
@@ -58,7 +64,9 @@ export function registerHoldings(context, { investor: router }) {
   router.get('/accounts/:id/holdings/:symbol/lots', (request, response) => {
     const paging = parseInput(offsetPageQuerySchema, request.query);
     const lotCount = paging.cursor + paging.limit + 1;
-    const lots = listOldestLots(context, requirePosition(request), lotCount);
-    response.json(createOffsetPage(lots, paging, serializeLot));
+    const position = requirePosition(request);
+    const lots = listOldestLots(context, position, lotCount);
+    const pendingSplits = listPendingSplits(context, position);
+    response.json(createOffsetPage(lots, paging, (lot) => serializeLot(lot, pendingSplits)));
   });
 }

@@ -50,3 +50,13 @@ test('the cash card switches to an IRA', async ({ stack, app }) => {
   await expect(app.getButton('Cash available, Roth IRA: $0.00')).toBeVisible();
   await expect(app.getRow('Total value', '$100.00')).toBeVisible();
 });
+
+test('a holding keeps its value while a split waits for an open order', async ({ stack, app }) => {
+  const { api, accountId } = await openWithHolding(stack, app);
+  const terms = { symbol: 'INTC', side: 'sell', type: 'limit', quantity: '1', limitPrice: '40' };
+  await api.post('/orders', { accountId, ...terms });
+  await stack.sandbox.post('/behaviour', { holdCancels: true });
+  await stack.sandbox.post('/splits', { symbol: 'INTC', ratio: '10' });
+  await stack.sandbox.post('/quotes', { symbol: 'INTC', price: '3.50' });
+  await expect(app.getButton(/^INTC 2 shares \$70\.00/)).toBeVisible();
+});

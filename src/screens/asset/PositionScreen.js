@@ -26,7 +26,7 @@ function LotRow({ lot, asset }) {
   const { formatBalance, maskText } = useBalanceFormat();
   const { gainCents } = useHoldingValue({
     symbol: asset.symbol,
-    quantity: lot.quantity,
+    quantityInQuoteUnits: lot.quantityInQuoteUnits,
     costBasisCents: lot.costCents,
     valueCents: lot.costCents,
   });
