@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefresh } from '../hooks/useRefresh.js';
 import { GUTTER } from '../theme/metrics.js';
 import { createThemedStyles } from '../theme/theme.js';
+import { ErrorBanner } from './Banner.js';
 import { OfflineBanner } from './OfflineBanner.js';
 import { ScreenHeader } from './ScreenHeader.js';
 
@@ -27,10 +28,12 @@ function ScrollingBody({ scrollRef, isRefreshable, children }) {
 /**
  * The frame of every screen: safe areas, header, offline banner, body and a footer that stays
  * above the keyboard. Set `isScrollable` to false when the body is a list of its own.
+ * `error` is the failure of the footer's action, shown in the footer so that it is always in view.
  * The other props go to ScreenHeader.
  */
 export function Screen({
   footer,
+  error,
   isScrollable = true,
   isRefreshable,
   scrollRef,
@@ -59,7 +62,12 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {Boolean(footer) && (
+          <View style={styles.footer}>
+            <ErrorBanner error={error} />
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );

@@ -7,6 +7,17 @@ import { saveSubmission } from '../store/submissionsSlice.js';
 import { Banner, ErrorBanner } from './Banner.js';
 import { RetryBanner } from './QueryView.js';
 
+/** For the review step, when the request that it sent got no clear answer. */
+export function UnconfirmedBanner({ subject, error }) {
+  return (
+    <Banner
+      tone="warning"
+      title={`We couldn't confirm this ${subject}`}
+      message={`${error?.message ?? ''} Trying again is safe: it can't go through twice.`.trim()}
+    />
+  );
+}
+
 /**
  * Tells the user what became of a request whose reply was lost. `subject` names it in a sentence.
  * With `onOpenRecord`, a request that arrived offers to show its record.

@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon.js';
+import { Text } from '../components/Text.js';
 import { AccountScreen } from '../screens/account/AccountScreen.js';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen.js';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen.js';
 import { LearnScreen } from '../screens/learn/LearnScreen.js';
 import { RetirementScreen } from '../screens/retirement/RetirementScreen.js';
-import { useTheme } from '../theme/theme.js';
-import { FONTS } from '../theme/typography.js';
 import { ROUTES } from './routes.js';
 
 const TAB_BAR_HEIGHT = 56;
@@ -25,6 +25,16 @@ const Tabs = createBottomTabNavigator();
 function getTabOptions({ name, icon }) {
   return {
     tabBarAccessibilityLabel: name,
+    tabBarLabel: ({ focused }) => (
+      <Text
+        weight={focused ? 'bold' : 'medium'}
+        color={focused ? 'text' : 'secondary'}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {name}
+      </Text>
+    ),
     tabBarIcon: ({ focused }) => (
       <Icon
         name={focused ? icon : `${icon}-outline`}
@@ -36,21 +46,12 @@ function getTabOptions({ name, icon }) {
 }
 
 export function TabNavigator() {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const screenOptions = {
     headerShown: false,
     freezeOnBlur: true,
     tabBarHideOnKeyboard: true,
     tabBarLabelPosition: 'below-icon',
-    tabBarActiveTintColor: colors.text,
-    tabBarInactiveTintColor: colors.secondary,
-    tabBarLabelStyle: {
-      fontFamily: FONTS.medium,
-      fontWeight: 'normal',
-      fontSize: 10,
-      lineHeight: 14,
-    },
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
   };
   return (
@@ -66,3 +67,6 @@ export function TabNavigator() {
     </Tabs.Navigator>
   );
 }
+
+// The negative margin cancels the tab's padding, so that a bold label fits on a narrow phone.
+const styles = StyleSheet.create({ label: { fontSize: 10, lineHeight: 14, marginHorizontal: -5 } });

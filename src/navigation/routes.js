@@ -1,5 +1,3 @@
-import { CommonActions } from '@react-navigation/native';
-
 /** Route names. A comment gives the parameters of a route that takes any. */
 export const ROUTES = {
   welcome: 'Welcome',
@@ -52,22 +50,3 @@ export const ROUTES = {
   disclosures: 'Disclosures',
   changePassword: 'ChangePassword',
 };
-
-/** Closes the stacked screens and shows a tab. */
-export function openTab(navigation, tabRoute) {
-  navigation.popTo(ROUTES.tabs, { screen: tabRoute });
-}
-
-/**
- * Closes a finished flow's screens, wherever they are in the stack, without a discard prompt.
- * `nextRoutes` open in their place.
- */
-export function removeRoutes(navigation, routeNames, nextRoutes = []) {
-  navigation.dispatch((state) => {
-    const routes = [
-      ...state.routes.filter(({ name }) => !routeNames.includes(name)),
-      ...nextRoutes,
-    ];
-    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-  });
-}

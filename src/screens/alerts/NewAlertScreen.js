@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { alertFormSchema } from '../../../domain/alerts.js';
-import { Banner, ErrorBanner } from '../../components/Banner.js';
+import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { DiscardPrompt } from '../../components/DiscardPrompt.js';
 import { QueryView } from '../../components/QueryView.js';
@@ -52,11 +52,10 @@ function AlertForm({ navigation, symbol }) {
   );
 
   return (
-    <Screen title="New alert" footer={footer}>
+    <Screen title="New alert" error={error} footer={footer}>
       <QueryView query={assetQuery}>
         {(asset) => <AssetPriceRow asset={asset} note="Last price" />}
       </QueryView>
-      <ErrorBanner error={error} />
       <AlertFields form={form} symbol={symbol} />
       <PermissionBanner canAsk={false} />
       <Banner

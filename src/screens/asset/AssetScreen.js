@@ -1,6 +1,5 @@
 import { ASSET_CLASS_LABELS, getTicker } from '../../../domain/assets.js';
 import { hasBitcoinComparison } from '../../../domain/bitcoinComparison.js';
-import { ErrorBanner } from '../../components/Banner.js';
 import { Button, IconButton } from '../../components/Button.js';
 import { NotInsuredNotice } from '../../components/FdicDisclosure.js';
 import { Row } from '../../components/Layout.js';
@@ -93,9 +92,9 @@ export function AssetScreen({ navigation, route }) {
       actions={watchButton}
       isRefreshable
       scrollRef={scrollRef}
+      error={watchResult.error}
       footer={asset && <AssetActions navigation={navigation} asset={asset} />}
     >
-      <ErrorBanner error={watchResult.error} />
       <QueryView query={assetQuery}>
         {() => (
           <AssetDetails

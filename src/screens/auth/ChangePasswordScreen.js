@@ -1,6 +1,5 @@
 import { useDispatch } from 'react-redux';
 import { passwordChangeSchema } from '../../../domain/credentials.js';
-import { ErrorBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Screen } from '../../components/Screen.js';
 import { SecretField } from '../../components/SecretField.js';
@@ -8,7 +7,8 @@ import { Text } from '../../components/Text.js';
 import { useToast } from '../../components/Toast.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useSensitiveForm } from '../../hooks/useSensitiveForm.js';
-import { ROUTES, removeRoutes } from '../../navigation/routes.js';
+import { ROUTES } from '../../navigation/routes.js';
+import { removeRoutes } from '../../navigation/stackActions.js';
 import { refetchAllQueries } from '../../store/api/api.js';
 import { tokenRotationEnded, tokenRotationStarted } from '../../store/sessionSlice.js';
 import { NewPasswordField } from './CredentialFields.js';
@@ -44,11 +44,10 @@ export function ChangePasswordScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Change password" footer={footer}>
+    <Screen title="Change password" error={form.error} footer={footer}>
       <Text color="secondary">
         You stay signed in here, and we sign you out on every other device.
       </Text>
-      <ErrorBanner error={form.error} />
       <SecretField
         control={form.control}
         name="currentPassword"

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { CODE_LIFETIME_MINUTES, codeCredentialsSchema } from '../../../domain/credentials.js';
 import { SECOND_MS } from '../../../domain/time.js';
-import { ErrorBanner } from '../../components/Banner.js';
 import { Button, TextButton } from '../../components/Button.js';
 import { FormHeading } from '../../components/FormHeading.js';
 import { Screen } from '../../components/Screen.js';
@@ -73,13 +72,13 @@ export function CodeEntryForm({ email, isPasswordReset, onPasswordNeeded }) {
 
   return (
     <Screen
+      error={form.error}
       footer={<Button label="Continue" isLoading={form.isSubmitting} onPress={form.submitForm} />}
     >
       <FormHeading
         title="Check your email"
         message={`Enter the code we sent to ${email}. It works for ${CODE_LIFETIME_MINUTES} minutes.`}
       />
-      <ErrorBanner error={form.error} />
       <CodeField control={form.control} onSubmitEditing={form.submitForm} />
       <ResendButton onResend={resendCode} />
     </Screen>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { codeRequestSchema } from '../../../domain/credentials.js';
-import { ErrorBanner } from '../../components/Banner.js';
 import { Button, TextButton } from '../../components/Button.js';
 import { Screen } from '../../components/Screen.js';
 import { useSensitiveForm } from '../../hooks/useSensitiveForm.js';
@@ -26,12 +25,12 @@ export function CodeRequestForm({ initialEmail = '', isPasswordReset = false, re
 
   return (
     <Screen
+      error={form.error}
       footer={
         <Button label="Email me a code" isLoading={form.isSubmitting} onPress={form.submitForm} />
       }
     >
       {renderHeading(form)}
-      <ErrorBanner error={form.error} />
       <EmailField control={form.control} enterKeyHint="send" onSubmitEditing={form.submitForm} />
       {/* The phone may have closed the app while the user was reading the mail. */}
       <TextButton label="I already have a code" onPress={form.handleSubmit(openCodeEntry)} />

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { passwordCredentialsSchema } from '../../../domain/credentials.js';
-import { ErrorBanner } from '../../components/Banner.js';
 import { Button, TextButton } from '../../components/Button.js';
 import { FormHeading } from '../../components/FormHeading.js';
 import { Column } from '../../components/Layout.js';
@@ -38,10 +37,10 @@ function PasswordSignInForm({ navigation, initialEmail, renderHeading }) {
 
   return (
     <Screen
+      error={form.error}
       footer={<Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />}
     >
       {renderHeading(form)}
-      <ErrorBanner error={form.error} />
       <EmailField
         control={form.control}
         enterKeyHint="next"

@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { createIdentityFormSchema } from '../../../domain/identity.js';
-import { ErrorBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { FormHeading } from '../../components/FormHeading.js';
 import { Column } from '../../components/Layout.js';
@@ -100,14 +99,13 @@ function IdentityStep({ stepIndex, draft, onStepChange }) {
   );
 
   return (
-    <Screen title={stepLabel} onBack={goBack} footer={footer}>
+    <Screen title={stepLabel} onBack={goBack} error={form.error} footer={footer}>
       <ProgressBar
         label={stepLabel}
         fraction={(stepIndex + 1) / STEPS.length}
         color="accentGraphic"
       />
       <FormHeading title={title} message={message} />
-      <ErrorBanner error={form.error} />
       <Fields form={form} draft={draft} />
       {isFirstStep && (
         <>

@@ -6,7 +6,8 @@ import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Row } from '../../components/Layout.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { ROUTES, openTab } from '../../navigation/routes.js';
+import { ROUTES } from '../../navigation/routes.js';
+import { openTab } from '../../navigation/stackActions.js';
 import { CancelOrderDialog } from './CancelOrderDialog.js';
 
 export function OrderActions({ order }) {

@@ -11,7 +11,6 @@ import {
   getMonthlyLimitCents,
   projectGoal,
 } from '../../../domain/retirement.js';
-import { ErrorBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { DiscardPrompt } from '../../components/DiscardPrompt.js';
@@ -102,14 +101,11 @@ function GoalForm({ accountId, storedGoal, yearlyLimitCents }) {
   });
 
   const footer = (
-    <>
-      <ErrorBanner error={error} />
-      <Button label="Save goal" disabled={!isOnline} isLoading={isLoading} onPress={submitGoal} />
-    </>
+    <Button label="Save goal" disabled={!isOnline} isLoading={isLoading} onPress={submitGoal} />
   );
 
   return (
-    <Screen title={TITLE} subtitle={getAccountLabel(accountId)} footer={footer}>
+    <Screen title={TITLE} subtitle={getAccountLabel(accountId)} error={error} footer={footer}>
       <FormTextField
         control={control}
         name="targetCents"

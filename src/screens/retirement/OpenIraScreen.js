@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { ACCOUNT_LABELS } from '../../../domain/accounts.js';
 import { MONTHLY_FEE_PCT } from '../../../domain/rates.js';
-import { ErrorBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Card } from '../../components/Layout.js';
@@ -30,19 +29,16 @@ export function OpenIraScreen({ navigation }) {
   }
 
   const footer = (
-    <>
-      <ErrorBanner error={error} />
-      <Button
-        label={type ? `Open ${ACCOUNT_LABELS[type]}` : 'Open IRA'}
-        disabled={!type || !isOnline}
-        isLoading={isLoading}
-        onPress={submitChoice}
-      />
-    </>
+    <Button
+      label={type ? `Open ${ACCOUNT_LABELS[type]}` : 'Open IRA'}
+      disabled={!type || !isOnline}
+      isLoading={isLoading}
+      onPress={submitChoice}
+    />
   );
 
   return (
-    <Screen title="Open an IRA" footer={footer}>
+    <Screen title="Open an IRA" error={error} footer={footer}>
       <Text variant="headline">Choose your IRA</Text>
       <OptionList label="IRA type" options={options} value={type} onChange={setType} />
       <RothIncomeNotice accountType={type} tone="warning" />

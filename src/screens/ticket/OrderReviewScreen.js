@@ -7,9 +7,11 @@ import { NotInsuredNotice } from '../../components/FdicDisclosure.js';
 import { Column, Row } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
+import { UnconfirmedBanner } from '../../components/UnansweredSubmissionBanner.js';
 import { useIdempotentSubmit } from '../../hooks/useIdempotentSubmit.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { ROUTES, removeRoutes } from '../../navigation/routes.js';
+import { ROUTES } from '../../navigation/routes.js';
+import { removeRoutes } from '../../navigation/stackActions.js';
 import { OrderEstimate } from './OrderEstimate.js';
 import { MarketableLimitWarning, ReviewDetails } from './ReviewDetails.js';
 import { TicketDataLoader } from './TicketDataLoader.js';
@@ -53,13 +55,19 @@ function OrderReview({ navigation, asset, request }) {
   }
 
   const footer = (
-    <Button
-      variant={request.side}
-      label={needsRetry ? 'Try again' : `Confirm ${request.side}`}
-      isLoading={isSubmitting}
-      disabled={!isOnline || Boolean(previewRefusal)}
-      onPress={confirmOrder}
-    />
+    <>
+      {refusal && (
+        <RefusalBanner navigation={navigation} refusal={refusal} accountId={request.accountId} />
+      )}
+      {needsRetry && <UnconfirmedBanner subject="order" error={error} />}
+      <Button
+        variant={request.side}
+        label={needsRetry ? 'Try again' : `Confirm ${request.side}`}
+        isLoading={isSubmitting}
+        disabled={!isOnline || Boolean(previewRefusal)}
+        onPress={confirmOrder}
+      />
+    </>
   );
 
   return (
@@ -73,16 +81,6 @@ function OrderReview({ navigation, asset, request }) {
           </Text>
         </Column>
       </Row>
-      {refusal && (
-        <RefusalBanner navigation={navigation} refusal={refusal} accountId={request.accountId} />
-      )}
-      {needsRetry && (
-        <Banner
-          tone="warning"
-          title="We couldn't confirm this order"
-          message={`${error?.message ?? ''} Trying again is safe: it can't be placed twice.`.trim()}
-        />
-      )}
       <MarketableLimitWarning request={request} terms={preview.terms} quote={market.quote} />
       <ReviewDetails request={request} terms={preview.terms} market={market} />
       {!mayBePlaced && <OrderEstimate side={request.side} terms={preview.terms} market={market} />}

@@ -1,11 +1,11 @@
 import { formatWeekdayDate } from '../../../domain/formatTime.js';
-import { ErrorBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { DiscardPrompt } from '../../components/DiscardPrompt.js';
 import { Screen } from '../../components/Screen.js';
 import { useToast } from '../../components/Toast.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { ROUTES, removeRoutes } from '../../navigation/routes.js';
+import { ROUTES } from '../../navigation/routes.js';
+import { removeRoutes } from '../../navigation/stackActions.js';
 import { useUpdateScheduleMutation } from '../../store/api/transfersApi.js';
 import { TransferDataLoader } from './TransferDataLoader.js';
 import { DepositFields } from './TransferFields.js';
@@ -40,8 +40,7 @@ function EditScheduleForm({ navigation, schedule }) {
   );
 
   return (
-    <Screen title={TITLE} footer={footer}>
-      <ErrorBanner error={error} />
+    <Screen title={TITLE} error={error} footer={footer}>
       <DepositFields form={form} isRecurringOnly />
       <DiscardPrompt hasUnsavedInput={form.isDirty} />
     </Screen>

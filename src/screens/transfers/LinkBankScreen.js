@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { bankLinkRequestSchema, describeBank } from '../../../domain/bankLinks.js';
-import { Banner, ErrorBanner } from '../../components/Banner.js';
+import { Banner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
 import { DiscardPrompt } from '../../components/DiscardPrompt.js';
@@ -11,7 +11,8 @@ import { FormTextField } from '../../components/TextField.js';
 import { useToast } from '../../components/Toast.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useSensitiveForm } from '../../hooks/useSensitiveForm.js';
-import { ROUTES, removeRoutes } from '../../navigation/routes.js';
+import { ROUTES } from '../../navigation/routes.js';
+import { removeRoutes } from '../../navigation/stackActions.js';
 import { api } from '../../store/api/api.js';
 
 const ACCOUNT_TYPE_OPTIONS = [
@@ -53,12 +54,11 @@ export function LinkBankScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Link a bank" footer={footer}>
+    <Screen title="Link a bank" error={form.error} footer={footer}>
       <Text color="secondary">
         Use a US account in your own name. Both numbers are in your bank's app, or at the bottom of
         a check.
       </Text>
-      <ErrorBanner error={form.error} />
       <ChipGroup
         label="Account type"
         options={ACCOUNT_TYPE_OPTIONS}

@@ -1,10 +1,12 @@
-import { Banner, ErrorBanner } from '../../components/Banner.js';
+import { ErrorBanner } from '../../components/Banner.js';
 import { Button } from '../../components/Button.js';
 import { Screen } from '../../components/Screen.js';
 import { useToast } from '../../components/Toast.js';
+import { UnconfirmedBanner } from '../../components/UnansweredSubmissionBanner.js';
 import { useIdempotentSubmit } from '../../hooks/useIdempotentSubmit.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { ROUTES, removeRoutes } from '../../navigation/routes.js';
+import { ROUTES } from '../../navigation/routes.js';
+import { removeRoutes } from '../../navigation/stackActions.js';
 import { TransferDataLoader } from './TransferDataLoader.js';
 import { TransferSummary } from './TransferSummary.js';
 import { describeTransfer } from './transferText.js';
@@ -22,27 +24,23 @@ function TransferReview({ navigation, kind, request, direction }) {
   }
 
   const footer = (
-    <Button
-      label={needsRetry ? 'Try again' : `Confirm ${direction}`}
-      isLoading={isSubmitting}
-      disabled={!isOnline}
-      onPress={confirmTransfer}
-    />
+    <>
+      <ErrorBanner
+        error={refusal}
+        actions={[{ label: `Change ${direction}`, onPress: () => navigation.goBack() }]}
+      />
+      {needsRetry && <UnconfirmedBanner subject={direction} error={error} />}
+      <Button
+        label={needsRetry ? 'Try again' : `Confirm ${direction}`}
+        isLoading={isSubmitting}
+        disabled={!isOnline}
+        onPress={confirmTransfer}
+      />
+    </>
   );
 
   return (
     <Screen title={`Review ${direction}`} footer={footer}>
-      <ErrorBanner
-        error={refusal}
-        actions={[{ label: 'Go back', onPress: () => navigation.goBack() }]}
-      />
-      {needsRetry && (
-        <Banner
-          tone="warning"
-          title={`We couldn't confirm this ${direction}`}
-          message={`${error?.message ?? ''} Trying again is safe: it can't be sent twice.`.trim()}
-        />
-      )}
       <TransferSummary kind={kind} request={request} />
     </Screen>
   );
