@@ -1,17 +1,16 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { SECOND_MS } from '../domain/time.js';
 import { Column, Row } from '../src/components/Layout.js';
-import { lockIfIdle, recordUserActivity } from '../src/store/sessionThunks.js';
+import { useIdleLock } from '../src/hooks/useIdleLock.js';
+import { recordUserActivity } from '../src/store/sessionThunks.js';
 import { useTheme } from '../src/theme/theme.js';
 import { Sidebar } from './components/Sidebar.js';
 import { ROUTES, useCurrentRoute } from './routes.js';
 
-const IDLE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 const ACTIVITY_EVENT_TYPES = ['pointerdown', 'keydown', 'wheel'];
 
-function useIdleTimeout() {
+function useActivityTracking() {
   const dispatch = useDispatch();
   useEffect(() => {
     const subscription = new AbortController();
@@ -19,11 +18,7 @@ function useIdleTimeout() {
     for (const type of ACTIVITY_EVENT_TYPES) {
       window.addEventListener(type, () => dispatch(recordUserActivity()), listenerOptions);
     }
-    const timer = setInterval(() => dispatch(lockIfIdle()), IDLE_CHECK_INTERVAL_MS);
-    return () => {
-      subscription.abort();
-      clearInterval(timer);
-    };
+    return () => subscription.abort();
   }, [dispatch]);
 }
 
@@ -31,7 +26,8 @@ export function ConsoleLayout() {
   const { colors } = useTheme();
   const currentRoute = useCurrentRoute();
   const mountedRoutes = ROUTES.filter((route) => route === currentRoute || route.isAlwaysMounted);
-  useIdleTimeout();
+  useActivityTracking();
+  useIdleLock();
 
   return (
     <Row fill gap={0} align="stretch" style={{ backgroundColor: colors.canvas }}>

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { OutlineButton } from '../../src/components/Button.js';
-import { ConfirmDialog } from '../../src/components/ConfirmDialog.js';
+import { MutationDialog } from '../../src/components/MutationDialog.js';
 import { useToast } from '../../src/components/Toast.js';
 import { useIsOnline } from '../../src/hooks/useIsOnline.js';
 
-/** A button that asks, then sends the mutation `endpoint`. Other props go to ConfirmDialog. */
+/** A button that asks, then sends a mutation. Other props go to MutationDialog. */
 export function ConfirmedAction({
   label,
-  endpoint,
-  argument,
+
   successMessage,
   disabled,
   ButtonComponent = OutlineButton,
@@ -17,19 +16,6 @@ export function ConfirmedAction({
   const isOnline = useIsOnline();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [sendMutation, { isLoading, error, reset }] = endpoint.useMutation();
-
-  function closeDialog() {
-    setIsConfirming(false);
-    reset();
-  }
-
-  async function confirmAction() {
-    const result = await sendMutation(argument);
-    if (result.error) return;
-    closeDialog();
-    if (successMessage) showToast(successMessage);
-  }
 
   return (
     <>
@@ -39,12 +25,10 @@ export function ConfirmedAction({
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmDialog
+        <MutationDialog
           confirmLabel={label}
-          isLoading={isLoading}
-          error={error}
-          onConfirm={confirmAction}
-          onCancel={closeDialog}
+          onSuccess={() => successMessage && showToast(successMessage)}
+          onClose={() => setIsConfirming(false)}
           {...dialogProps}
         />
       )}

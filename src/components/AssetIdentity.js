@@ -25,6 +25,15 @@ export function TickerTag({ asset }) {
   return tag ? <Badge label={tag} /> : null;
 }
 
+/** The ListRow props that name `asset`. */
+export function getAssetRowProps(asset) {
+  return {
+    leading: <AssetAvatar symbol={asset.symbol} />,
+    title: getTicker(asset.symbol),
+    titleBadge: <TickerTag asset={asset} />,
+  };
+}
+
 const styles = StyleSheet.create({
   avatar: {
     width: 36,

@@ -9,6 +9,7 @@ const VARIANT_COLORS = {
   primary: { background: 'primary', label: 'onPrimary' },
   secondary: { background: 'field', label: 'text' },
   destructive: { background: 'field', label: 'loss' },
+  plain: { background: 'transparent', label: 'accent' },
   buy: { background: 'gainFill', label: 'onFill' },
   sell: { background: 'lossFill', label: 'onFill' },
 };

@@ -5,10 +5,10 @@ import { Row } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-function Chip({ label, isSelected, onPress }) {
+function Chip({ label, isSelected, ...touchableProps }) {
   const styles = useStyles();
   return (
-    <Touchable role="radio" aria-checked={isSelected} onPress={onPress}>
+    <Touchable role="radio" aria-checked={isSelected} {...touchableProps}>
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         <Text
           variant="label"
@@ -23,7 +23,7 @@ function Chip({ label, isSelected, onPress }) {
   );
 }
 
-/** Picks one of `options`, each { value, label }. `layout` is 'wrap', 'spread' or 'scroll'. */
+/** Picks one { value, label } of `options`. `layout` is 'wrap', 'spread', 'grid' or 'scroll'. */
 export function ChipGroup({ label, options, value, onChange, layout = 'wrap' }) {
   const styles = useStyles();
   const chips = (
@@ -39,6 +39,7 @@ export function ChipGroup({ label, options, value, onChange, layout = 'wrap' }) 
           key={option.label}
           label={option.label}
           isSelected={option.value === value}
+          style={layout === 'grid' && styles.gridCell}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -60,5 +61,6 @@ export function ChipGroup({ label, options, value, onChange, layout = 'wrap' }) 
 const useStyles = createThemedStyles((colors) => ({
   chip: { borderRadius: RADII.chip, paddingHorizontal: 11, paddingVertical: 7 },
   selectedChip: { backgroundColor: colors.field },
+  gridCell: { width: '25%' },
   scroller: { flexGrow: 0, flexShrink: 0 },
 }));

@@ -1,15 +1,20 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
-import { Text } from './Text.js';
+import { Text, estimateMinimumWidth } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** A label and its value, read together by screen readers. `isTotal` is a sum's last line. */
 export function DetailRow({ label, value, valueColor, isTotal, onPress }) {
   const accessibleLabel = `${label}: ${value}`;
+  const labelVariant = isTotal ? 'strong' : 'body';
   const content = (
-    <>
-      <Text variant={isTotal ? 'strong' : 'body'} color={isTotal ? 'text' : 'secondary'}>
+    <Row wrap gap={12} style={styles.row}>
+      <Text
+        variant={labelVariant}
+        color={isTotal ? 'text' : 'secondary'}
+        style={[styles.label, { flexBasis: estimateMinimumWidth(label, labelVariant) }]}
+      >
         {label}
       </Text>
       <Row gap={2} style={styles.value}>
@@ -18,28 +23,27 @@ export function DetailRow({ label, value, valueColor, isTotal, onPress }) {
         </Text>
         {onPress && <Icon name="chevron-right" size={18} color="secondary" />}
       </Row>
-    </>
+    </Row>
   );
 
   if (onPress) {
     return (
       <Touchable aria-label={accessibleLabel} onPress={onPress} style={styles.touchable}>
-        <Row spread gap={12}>
-          {content}
-        </Row>
+        {content}
       </Touchable>
     );
   }
   return (
-    <Row spread gap={12} accessible role="group" aria-label={accessibleLabel} style={styles.row}>
+    <View accessible role="group" aria-label={accessibleLabel}>
       {content}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 22 },
+  row: { minHeight: 22, alignContent: 'center' },
+  label: { flexGrow: 1 },
+  value: { maxWidth: '100%', marginLeft: 'auto' },
   // The negative margin keeps the rhythm of the plain rows around a 44-high target.
   touchable: { paddingVertical: 11, marginVertical: -11, zIndex: 1 },
-  value: { maxWidth: '68%' },
 });

@@ -4,8 +4,21 @@ import { ConfirmDialog } from './ConfirmDialog.js';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
+export function DiscardDialog({ title = 'Discard your changes?', ...dialogProps }) {
+  return (
+    <ConfirmDialog
+      title={title}
+      message="What you entered won't be kept."
+      cancelLabel="Keep editing"
+      confirmLabel="Discard"
+      isDestructive
+      {...dialogProps}
+    />
+  );
+}
+
 /** Asks before Back discards typed text. Leaving by popTo, replace or reset does not ask. */
-export function DiscardPrompt({ hasUnsavedInput, title = 'Discard your changes?' }) {
+export function DiscardPrompt({ hasUnsavedInput, title }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
@@ -21,14 +34,6 @@ export function DiscardPrompt({ hasUnsavedInput, title = 'Discard your changes?'
 
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      title={title}
-      message="What you entered won't be kept."
-      cancelLabel="Keep editing"
-      confirmLabel="Discard"
-      isDestructive
-      onCancel={() => setBlockedAction(null)}
-      onConfirm={discardInput}
-    />
+    <DiscardDialog title={title} onCancel={() => setBlockedAction(null)} onConfirm={discardInput} />
   );
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatUnits, getTicker } from '../../domain/assets.js';
+import { formatUnits } from '../../domain/assets.js';
 import { useAccounts } from '../hooks/useAccounts.js';
 import { useBalanceFormat } from '../hooks/useBalanceFormat.js';
 import { useHoldingValue } from '../hooks/useHoldingValue.js';
 import { ROUTES } from '../navigation/routes.js';
-import { AssetAvatar, TickerTag } from './AssetIdentity.js';
+import { getAssetRowProps } from './AssetIdentity.js';
 import { ListRow } from './ListRow.js';
 import { getChangeColor } from './tones.js';
 
@@ -21,9 +21,7 @@ export function HoldingRow({ holding }) {
 
   return (
     <ListRow
-      leading={<AssetAvatar symbol={holding.symbol} />}
-      title={getTicker(holding.symbol)}
-      titleBadge={<TickerTag asset={holding.asset} />}
+      {...getAssetRowProps(holding.asset)}
       subtitle={maskText(formatUnits(holding.quantity, holding.asset))}
       value={formatBalance(valueCents)}
       note={formatBalance(gainCents, { signed: true })}

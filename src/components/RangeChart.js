@@ -5,7 +5,7 @@ import { ChipGroup } from './ChipGroup.js';
 import { Column } from './Layout.js';
 import { LineChart } from './LineChart.js';
 import { QueryView } from './QueryView.js';
-import { Skeleton } from './Skeleton.js';
+import { SkeletonCard } from './Skeleton.js';
 import { Text } from './Text.js';
 
 export const RANGE_DESCRIPTIONS = {
@@ -52,7 +52,7 @@ export function RangeChart({ query, range, onRangeChange, height = 150, ...chart
     <Column gap={4}>
       <QueryView
         query={query}
-        skeleton={<Skeleton height={height} />}
+        skeleton={<SkeletonCard height={height} />}
         errorTitle="We couldn't load the chart"
       >
         {({ points }) => <FilledChart points={points} height={height} {...chartProps} />}

@@ -1,12 +1,13 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GUTTER } from '../theme/metrics.js';
 import { IconButton } from './Button.js';
 import { Row } from './Layout.js';
+import { Logo } from './Logo.js';
 import { Text } from './Text.js';
 
 /** Shows a back arrow on any stacked screen but the first, or whenever `onBack` is given. */
-export function ScreenHeader({ title, subtitle, leading, actions, onBack }) {
+export function ScreenHeader({ title, subtitle, hasLogo, actions, onBack }) {
   const navigation = useNavigation();
   const { key } = useRoute();
   const isStacked = useNavigationState(
@@ -23,7 +24,11 @@ export function ScreenHeader({ title, subtitle, leading, actions, onBack }) {
           onPress={onBack ?? (() => navigation.goBack())}
         />
       )}
-      {leading}
+      {hasLogo && (
+        <View style={styles.logo}>
+          <Logo />
+        </View>
+      )}
       <Row fill wrap gap={6} align="baseline">
         {Boolean(title) && (
           <Text variant="title" role="heading" numberOfLines={1}>
@@ -44,4 +49,5 @@ export function ScreenHeader({ title, subtitle, leading, actions, onBack }) {
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingLeft: GUTTER, paddingRight: 6 },
   withBackButton: { paddingLeft: 4 },
+  logo: { marginRight: 6 },
 });

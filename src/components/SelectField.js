@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { FIELD_HEIGHT, RADII } from '../theme/metrics.js';
 import { createThemedStyles } from '../theme/theme.js';
+import { ChipGroup } from './ChipGroup.js';
 import { Icon } from './Icon.js';
 import { Column, Row } from './Layout.js';
 import { ListRow } from './ListRow.js';
@@ -39,19 +40,20 @@ export function OptionList({ label, options, value, onChange }) {
   );
 }
 
-/** A field that opens its `options` in a sheet. */
+/** A field that opens its `options` in a sheet. `isGrid` suits many short labels. */
 export function SelectField({
   label,
   options,
   value,
   onChange,
-  placeholder = 'Choose',
+
   errorMessage,
   fill,
+  isGrid,
 }) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
-  const valueLabel = options.find((option) => option.value === value)?.label ?? placeholder;
+  const valueLabel = options.find((option) => option.value === value)?.label ?? 'Choose';
 
   function openSheet() {
     Keyboard.dismiss();
@@ -63,6 +65,7 @@ export function SelectField({
     onChange(optionValue);
   }
 
+  const choiceProps = { label, options, value, onChange: selectOption };
   return (
     <Column gap={6} fill={fill}>
       <Touchable aria-label={`${label}: ${valueLabel}`} onPress={openSheet} style={styles.field}>
@@ -79,7 +82,7 @@ export function SelectField({
       <FieldError message={errorMessage} />
       {isOpen && (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <OptionList label={label} options={options} value={value} onChange={selectOption} />
+          {isGrid ? <ChipGroup layout="grid" {...choiceProps} /> : <OptionList {...choiceProps} />}
         </Sheet>
       )}
     </Column>

@@ -4,7 +4,8 @@ import { signOut } from '../store/sessionThunks.js';
 import { Button } from './Button.js';
 import { ConfirmDialog } from './ConfirmDialog.js';
 
-export function SignOutButton() {
+/** Props go to the Button. */
+export function SignOutButton(buttonProps) {
   const dispatch = useDispatch();
   const [step, setStep] = useState('idle');
 
@@ -15,7 +16,12 @@ export function SignOutButton() {
 
   return (
     <>
-      <Button variant="destructive" label="Sign out" onPress={() => setStep('confirming')} />
+      <Button
+        variant="destructive"
+        label="Sign out"
+        onPress={() => setStep('confirming')}
+        {...buttonProps}
+      />
       {step !== 'idle' && (
         <ConfirmDialog
           title="Sign out?"

@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useServices } from '../services/services.js';
+import { RADII } from '../theme/metrics.js';
 import { createThemedStyles, useTheme } from '../theme/theme.js';
 import { Column, Row } from './Layout.js';
 
@@ -14,6 +15,7 @@ const HIGHLIGHT_WIDTH = 72;
 const SWEEP_DURATION_MS = 1200;
 const GRADIENT_START = { x: 0, y: 0 };
 const GRADIENT_END = { x: 1, y: 0 };
+const LOADING_PROPS = { accessible: true, role: 'progressbar', 'aria-label': 'Loading' };
 
 export function Skeleton({ width = '100%', height = 16, radius = 6 }) {
   const styles = useStyles();
@@ -52,7 +54,7 @@ export function Skeleton({ width = '100%', height = 16, radius = 6 }) {
 export function SkeletonRows({ rowCount = 4 }) {
   const styles = useStyles();
   return (
-    <Column role="progressbar" aria-label="Loading" accessible>
+    <Column {...LOADING_PROPS}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Row key={index} gap={10} style={styles.row}>
           <Skeleton width={36} height={36} radius={18} />
@@ -64,6 +66,29 @@ export function SkeletonRows({ rowCount = 4 }) {
         </Row>
       ))}
     </Column>
+  );
+}
+
+/** Stands in for DetailRows. */
+export function SkeletonDetails({ rowCount = 4 }) {
+  const styles = useStyles();
+  return (
+    <Column gap={8} {...LOADING_PROPS}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Row key={index} spread style={styles.detailRow}>
+          <Skeleton width="40%" height={14} />
+          <Skeleton width={72} height={14} />
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+export function SkeletonCard({ height }) {
+  return (
+    <View {...LOADING_PROPS}>
+      <Skeleton height={height} radius={RADII.card} />
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { SECOND_MS } from '../../domain/time.js';
+import { useIdleLock } from '../hooks/useIdleLock.js';
 import { useIsAppActive } from '../hooks/useIsAppActive.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
 import { useServices } from '../services/services.js';
@@ -9,22 +10,10 @@ import { useGetKycStatusQuery } from '../store/api/kycApi.js';
 import { marketApi } from '../store/api/marketApi.js';
 import { ordersApi } from '../store/api/ordersApi.js';
 import { kycStateChanged, selectKycState } from '../store/sessionSlice.js';
-import { lockIfIdle } from '../store/sessionThunks.js';
 import { PushEffects } from './PushEffects.js';
 
-const IDLE_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 const ONLINE_POLL_INTERVAL_MS = 30 * SECOND_MS;
 const OFFLINE_POLL_INTERVAL_MS = 2 * SECOND_MS;
-
-function useIdleLock(isAppActive) {
-  const dispatch = useDispatch();
-  useEffect(() => {
-    if (!isAppActive) return;
-    dispatch(lockIfIdle());
-    const timer = setInterval(() => dispatch(lockIfIdle()), IDLE_CHECK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [dispatch, isAppActive]);
-}
 
 // Every connect refetches all queries, which is how the app catches up after an absence.
 function useLiveConnection(shouldConnect) {

@@ -54,6 +54,14 @@ test('a cold start with no server shows saved holdings and their time', async ({
   await expect(app.getText('Prices as of 10:00 AM ET')).toBeVisible();
 });
 
+test('a cold start with no server shows the saved cash', async ({ page, stack, app }) => {
+  await restartWithoutServer(page, stack, app);
+  await app.tapButton(/^Cash available/);
+  await expect(app.getRow('Total cash', '$40.00')).toBeVisible();
+  await expect(app.getRow('Held for open orders', '−$25.00')).toBeVisible();
+  await expect(app.getRow('Available to withdraw', '$15.00')).toBeVisible();
+});
+
 test('a cold start with no server disables whatever needs it', async ({ page, stack, app }) => {
   await restartWithoutServer(page, stack, app);
   await expect(app.getButton('Add cash')).toBeDisabled();

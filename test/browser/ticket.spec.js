@@ -122,3 +122,11 @@ test('Back asks before it discards a typed order', async ({ stack, app }) => {
   await app.tapButton('Discard');
   await expect(app.getButton('Set alert')).toBeVisible();
 });
+
+test('selling an asset that is not held offers a buy instead', async ({ stack, app }) => {
+  await openWithCash(stack, app);
+  await openTicket(app, 'Sell');
+  await expect(app.getText('Your Personal account has no INTC to sell.')).toBeVisible();
+  await app.tapButton('Buy instead');
+  await expect(app.getControl('radio', 'Buy')).toBeChecked();
+});

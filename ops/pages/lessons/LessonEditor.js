@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { lessonSchema } from '../../../domain/lessons.js';
 import { ErrorBanner } from '../../../src/components/Banner.js';
 import { Button } from '../../../src/components/Button.js';
-import { ConfirmDialog } from '../../../src/components/ConfirmDialog.js';
+import { DiscardDialog } from '../../../src/components/DiscardPrompt.js';
 import { Column, Row } from '../../../src/components/Layout.js';
 import { useToast } from '../../../src/components/Toast.js';
 import { useIsOnline } from '../../../src/hooks/useIsOnline.js';
@@ -71,14 +71,7 @@ export function LessonEditor({ lesson, onClose }) {
         </Row>
       </Column>
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          cancelLabel="Keep editing"
-          confirmLabel="Discard"
-          isDestructive
-          onCancel={() => setIsConfirmingDiscard(false)}
-          onConfirm={onClose}
-        />
+        <DiscardDialog onCancel={() => setIsConfirmingDiscard(false)} onConfirm={onClose} />
       )}
     </Page>
   );

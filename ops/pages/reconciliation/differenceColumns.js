@@ -34,7 +34,7 @@ function SubjectCell({ difference }) {
 function createValueColumn(title, valueField) {
   return {
     title,
-    flex: 0.55,
+    width: 130,
     render: ({ kind, [valueField]: value }) => (
       <Text variant="strong" numeric>
         {FORMATS_BY_KIND[kind].formatValue(value)}
@@ -47,7 +47,7 @@ export const DIFFERENCE_COLUMNS = [
   { title: 'Customer', render: ({ customer }) => <CustomerCell customer={customer} /> },
   {
     title: 'What differs',
-    flex: 1.5,
+
     render: (difference) => <SubjectCell difference={difference} />,
   },
   createValueColumn('Our books', 'ourValue'),

@@ -7,10 +7,12 @@ import {
 } from '../../../domain/rates.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Explanation } from '../../components/Explanation.js';
-import { Card, Column, Divider } from '../../components/Layout.js';
+import { KeyFigure } from '../../components/KeyFigure.js';
+import { Card, Divider } from '../../components/Layout.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
+import { SkeletonDetails } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
 import { useValuedHoldings } from '../../hooks/useValuedHoldings.js';
@@ -48,14 +50,17 @@ export function FeesScreen() {
   const accounts = accountsQuery.currentData;
   return (
     <Screen title="Fees" isRefreshable>
-      <Column>
-        <Text color="secondary">Our one fee</Text>
-        <Text variant="display">{MONTHLY_FEE_PCT}% a month</Text>
-        <Text color="secondary">That is {YEARLY_FEE_PCT}% a year, on your holdings plus cash</Text>
-      </Column>
+      <KeyFigure
+        label="Our one fee"
+        value={`${MONTHLY_FEE_PCT}% a month`}
+        caption={`That is ${YEARLY_FEE_PCT}% a year, on your holdings plus cash`}
+      />
       <Card>
         <Section title="What it costs you" gap={10}>
-          <QueryView query={accounts ? holdingsQuery : accountsQuery}>
+          <QueryView
+            query={accounts ? holdingsQuery : accountsQuery}
+            skeleton={<SkeletonDetails />}
+          >
             {(holdings) => <FeeEstimate accounts={accounts} holdings={holdings} />}
           </QueryView>
         </Section>

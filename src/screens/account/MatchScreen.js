@@ -9,7 +9,8 @@ import {
 import { Badge } from '../../components/Badge.js';
 import { ErrorBanner } from '../../components/Banner.js';
 import { DetailRow } from '../../components/DetailRow.js';
-import { Card, Column, Divider, Row } from '../../components/Layout.js';
+import { KeyFigure } from '../../components/KeyFigure.js';
+import { Card, Divider } from '../../components/Layout.js';
 import { ListRow } from '../../components/ListRow.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
@@ -30,13 +31,11 @@ function MatchEstimate({ dashboard }) {
   const excessCents = totalValueCents - MATCH_THRESHOLD_CENTS;
   return (
     <>
-      <Column>
-        <Row wrap>
-          <Text color="secondary">This month's estimate</Text>
-          <Badge tone="warning" label="Unconfirmed" />
-        </Row>
-        <Text variant="display">{formatBalance(calculateMatchCents(totalValueCents))}</Text>
-      </Column>
+      <KeyFigure
+        label="This month's estimate"
+        badge={<Badge tone="warning" label="Unconfirmed" />}
+        value={formatBalance(calculateMatchCents(totalValueCents))}
+      />
       <Card gap={10}>
         <DetailRow label="Your balance today" value={formatBalance(totalValueCents)} />
         <DetailRow
@@ -100,7 +99,7 @@ function MatchHistory({ status: { items, totalMatchCents } }) {
         />
       ))}
       {totalMatchCents > 0 && (
-        <DetailRow label="Credited in all" value={formatBalance(totalMatchCents)} isTotal />
+        <DetailRow label="Total credited" value={formatBalance(totalMatchCents)} isTotal />
       )}
     </Section>
   );

@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
+import { SkeletonDetails } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { useGetKycStatusQuery } from '../../store/api/kycApi.js';
 import { useGetProfileQuery } from '../../store/api/sessionApi.js';
@@ -43,7 +44,7 @@ export function ProfileScreen() {
   const profileQuery = useGetProfileQuery();
   return (
     <Screen title="Profile" isRefreshable>
-      <QueryView query={profileQuery}>
+      <QueryView query={profileQuery} skeleton={<SkeletonDetails rowCount={8} />}>
         {(profile) => <ProfileDetails profile={profile} />}
       </QueryView>
     </Screen>

@@ -13,6 +13,7 @@ import { QueryList } from '../../components/QueryList.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
+import { SkeletonCard } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { useAccounts } from '../../hooks/useAccounts.js';
 import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
@@ -79,7 +80,9 @@ export function StatementScreen({ route }) {
 
   const header = (
     <Column gap={14}>
-      <QueryView query={statementQuery}>{() => <CashSummary statement={statement} />}</QueryView>
+      <QueryView query={statementQuery} skeleton={<SkeletonCard height={220} />}>
+        {() => <CashSummary statement={statement} />}
+      </QueryView>
       <Section title="Entries" />
     </Column>
   );

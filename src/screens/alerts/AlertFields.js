@@ -16,14 +16,16 @@ const KIND_OPTIONS = [
 ];
 const PRICE_FIELD = {
   label: 'Price in dollars',
-  hint: 'You hear once when the price crosses this, then not for 24 hours unless it crosses again.',
+  placeholder: '$0.00',
+  hint: 'We tell you when it crosses this price, then wait 24 hours or for a new crossing.',
 };
 const THRESHOLD_FIELDS = {
   price_above: PRICE_FIELD,
   price_below: PRICE_FIELD,
   day_move_pct: {
     label: 'Move in percent',
-    hint: 'Up or down from the last close. You hear at most once a day.',
+    placeholder: '5',
+    hint: 'Up or down from the last close. We tell you at most once a day.',
   },
 };
 
@@ -35,7 +37,7 @@ function AlreadyPastWarning({ control, symbol }) {
   return (
     <Banner
       tone="warning"
-      message={`The price is already ${side} ${formatPrice(alert.threshold)}. You'll hear only after it comes back and crosses again.`}
+      message={`The price is already ${side} ${formatPrice(alert.threshold)}. We'll tell you only after it comes back and crosses again.`}
     />
   );
 }
@@ -62,7 +64,7 @@ export function AlertFields({ form: { control, resetField }, symbol }) {
         <FormTextField control={control} name="threshold" inputMode="decimal" {...thresholdField} />
       ) : (
         <Text color="secondary">
-          You hear each time the meter moves between Buy, Hold and Sell. {NOT_ADVICE}
+          We tell you each time the meter moves between Buy, Hold and Sell. {NOT_ADVICE}
         </Text>
       )}
       <AlreadyPastWarning control={control} symbol={symbol} />

@@ -1,7 +1,7 @@
 import { describeAlertCondition } from '../../../domain/alerts.js';
-import { formatAssetLabel, getTicker } from '../../../domain/assets.js';
+import { formatAssetLabel } from '../../../domain/assets.js';
 import { formatDateTime } from '../../../domain/formatTime.js';
-import { AssetAvatar, TickerTag } from '../../components/AssetIdentity.js';
+import { getAssetRowProps } from '../../components/AssetIdentity.js';
 import { IconButton } from '../../components/Button.js';
 import { Column, Row } from '../../components/Layout.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
@@ -28,9 +28,7 @@ export function AlertRow({ alert, onDelete }) {
         <Column fill>
           <SwitchRow
             aria-label={describeAlert(alert)}
-            leading={<AssetAvatar symbol={alert.symbol} />}
-            title={getTicker(alert.symbol)}
-            titleBadge={<TickerTag asset={alert.asset} />}
+            {...getAssetRowProps(alert.asset)}
             subtitle={[describeAlertCondition(alert), describeStatus(alert)]
               .filter(Boolean)
               .join('\n')}

@@ -1,36 +1,29 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { MAX_ALERTS_PER_USER } from '../../../domain/alerts.js';
 import { Button } from '../../components/Button.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Divider } from '../../components/Layout.js';
+import { MutationDialog } from '../../components/MutationDialog.js';
 import { QueryList } from '../../components/QueryList.js';
 import { Screen } from '../../components/Screen.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES } from '../../navigation/routes.js';
-import { useDeleteAlertMutation, useGetAlertsQuery } from '../../store/api/alertsApi.js';
+import { alertsApi, useGetAlertsQuery } from '../../store/api/alertsApi.js';
 import { PermissionBanner } from '../inbox/PermissionBanner.js';
 import { AlertRow, describeAlert } from './AlertRow.js';
 
 function DeleteAlertDialog({ alert, onClose }) {
-  const [deleteAlert, { isLoading, error }] = useDeleteAlertMutation();
-
-  async function confirmDelete() {
-    const result = await deleteAlert(alert.id);
-    if (!result.error) onClose();
-  }
-
   return (
-    <ConfirmDialog
+    <MutationDialog
       title="Delete this alert?"
       message={describeAlert(alert)}
       cancelLabel="Keep alert"
       confirmLabel="Delete"
       isDestructive
-      isLoading={isLoading}
-      error={error}
-      onConfirm={confirmDelete}
-      onCancel={onClose}
+      endpoint={alertsApi.endpoints.deleteAlert}
+      argument={alert.id}
+      onClose={onClose}
     />
   );
 }
@@ -40,6 +33,7 @@ export function AlertsScreen({ navigation }) {
   const alertsQuery = useGetAlertsQuery();
   const [alertIdToDelete, setAlertIdToDelete] = useState(null);
   const alerts = alertsQuery.data ?? [];
+  const isNearLimit = alerts.length >= 0.8 * MAX_ALERTS_PER_USER;
   const alertToDelete = alerts.find(({ id }) => id === alertIdToDelete);
 
   const footer = (
@@ -53,7 +47,7 @@ export function AlertsScreen({ navigation }) {
   return (
     <Screen
       title="Alerts"
-      subtitle={alerts.length > 0 && `${alerts.length} of ${MAX_ALERTS_PER_USER} allowed`}
+      subtitle={isNearLimit && `${alerts.length} of ${MAX_ALERTS_PER_USER} allowed`}
       isScrollable={false}
       footer={footer}
     >
@@ -61,6 +55,7 @@ export function AlertsScreen({ navigation }) {
         query={alertsQuery}
         header={<PermissionBanner canAsk={alerts.length > 0} />}
         renderItem={(alert) => <AlertRow alert={alert} onDelete={setAlertIdToDelete} />}
+        ListHeaderComponentStyle={styles.header}
         ItemSeparatorComponent={Divider}
         emptyState={
           <EmptyState
@@ -76,3 +71,5 @@ export function AlertsScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { marginBottom: 6 } });

@@ -1,9 +1,8 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { searchAssets } from '../../../domain/assetSearch.js';
-import { getTicker } from '../../../domain/assets.js';
 import { formatPrice } from '../../../domain/formatNumber.js';
-import { AssetAvatar, TickerTag } from '../../components/AssetIdentity.js';
+import { getAssetRowProps } from '../../components/AssetIdentity.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ListRow } from '../../components/ListRow.js';
 import { QueryList } from '../../components/QueryList.js';
@@ -17,9 +16,7 @@ export function AssetPriceRow({ asset, ...rowProps }) {
   const quote = useQuote(asset.symbol);
   return (
     <ListRow
-      leading={<AssetAvatar symbol={asset.symbol} />}
-      title={getTicker(asset.symbol)}
-      titleBadge={<TickerTag asset={asset} />}
+      {...getAssetRowProps(asset)}
       subtitle={asset.name}
       value={quote && formatPrice(quote.price)}
       {...rowProps}

@@ -8,7 +8,7 @@ import {
 import { DetailRow } from '../../components/DetailRow.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Section } from '../../components/Section.js';
-import { Skeleton } from '../../components/Skeleton.js';
+import { SkeletonDetails } from '../../components/Skeleton.js';
 import { getChangeColor } from '../../components/tones.js';
 import { useQuote } from '../../hooks/useQuote.js';
 import { useGetAssetStatsQuery } from '../../store/api/marketApi.js';
@@ -56,7 +56,7 @@ export function KeyStats({ asset }) {
       <PreviousClose symbol={asset.symbol} />
       <QueryView
         query={statsQuery}
-        skeleton={<Skeleton height={110} />}
+        skeleton={<SkeletonDetails />}
         errorTitle="We couldn't load the other stats"
       >
         {(stats) => <HistoryStats stats={stats} />}

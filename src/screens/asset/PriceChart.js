@@ -2,16 +2,15 @@ import { useState } from 'react';
 import { Decimal } from '../../../domain/decimal.js';
 import {
   formatApproximatePrice,
-  formatPercent,
   formatPrice,
   formatPriceChange,
 } from '../../../domain/formatNumber.js';
 import { formatAsOf } from '../../../domain/formatTime.js';
 import { MINUTE_MS } from '../../../domain/time.js';
+import { ChangeLine } from '../../components/KeyFigure.js';
 import { Column } from '../../components/Layout.js';
 import { RANGE_DESCRIPTIONS, RangeChart, formatPointTime } from '../../components/RangeChart.js';
 import { Text } from '../../components/Text.js';
-import { getChangeColor } from '../../components/tones.js';
 import { useQuote } from '../../hooks/useQuote.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
 import { useGetAssetChartQuery } from '../../store/api/marketApi.js';
@@ -19,18 +18,29 @@ import { useGetAssetChartQuery } from '../../store/api/marketApi.js';
 const getPointPrice = (point) => Number(point.price);
 
 function PriceChange({ price, startPrice, caption }) {
-  const change = startPrice ? Decimal(price).minus(startPrice) : null;
+  if (!price || !startPrice) return <Text color="secondary">{caption}</Text>;
+  const change = Decimal(price).minus(startPrice);
   return (
-    <Text color="secondary">
-      {change && (
-        <Text variant="strong" color={getChangeColor(change)} numeric>
-          {formatPriceChange(change, price)} (
-          {formatPercent(change.abs().times(100).div(startPrice))}){' '}
-        </Text>
-      )}
-      {caption}
-    </Text>
+    <ChangeLine
+      change={change}
+      changeText={formatPriceChange(change, price)}
+      changePct={change.times(100).div(startPrice)}
+      caption={caption}
+    />
   );
+}
+
+function describePrice({ scrubbedPoint, quote, nowMs }) {
+  if (scrubbedPoint)
+    return {
+      priceText: formatApproximatePrice(scrubbedPoint.price),
+      timeText: formatPointTime(scrubbedPoint),
+    };
+  if (!quote) return { priceText: 'No price yet' };
+  return {
+    priceText: formatPrice(quote.price),
+    timeText: `As of ${formatAsOf(quote.asOf, nowMs)}`,
+  };
 }
 
 export function PriceChart({ asset }) {
@@ -46,39 +56,23 @@ export function PriceChart({ asset }) {
   const points = chartQuery.currentData?.points ?? [];
   const scrubbedPoint = points[scrubIndex];
   const startPrice = range === '1D' ? quote?.previousClose : points[0]?.price;
-  const rangePrefix = range === '1D' ? '' : `${RANGE_DESCRIPTIONS[range]}, `;
+  const { priceText, timeText } = describePrice({ scrubbedPoint, quote, nowMs });
 
   return (
     <Column gap={8}>
-      {scrubbedPoint && (
-        <Column>
-          <Text variant="display" numeric>
-            {formatApproximatePrice(scrubbedPoint.price)}
-          </Text>
-          <PriceChange
-            price={scrubbedPoint.price}
-            startPrice={startPrice}
-            caption={formatPointTime(scrubbedPoint)}
-          />
-        </Column>
-      )}
-      {!scrubbedPoint && quote && (
-        <Column>
-          <Text variant="display" numeric>
-            {formatPrice(quote.price)}
-          </Text>
-          <PriceChange
-            price={quote.price}
-            startPrice={startPrice}
-            caption={`${rangePrefix}as of ${formatAsOf(quote.asOf, nowMs)}`}
-          />
-        </Column>
-      )}
-      {!scrubbedPoint && !quote && (
-        <Text variant="display" color="secondary">
-          No price yet
+      <Column>
+        <Text variant="display" numeric>
+          {priceText}
         </Text>
-      )}
+        <PriceChange
+          price={(scrubbedPoint ?? quote)?.price}
+          startPrice={startPrice}
+          caption={RANGE_DESCRIPTIONS[range]}
+        />
+        <Text variant="caption" color="secondary">
+          {timeText}
+        </Text>
+      </Column>
       <RangeChart
         label={`${asset.name} price, ${RANGE_DESCRIPTIONS[range]}`}
         query={chartQuery}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { NOT_ADVICE } from '../../../domain/disclosures.js';
 import { YEARLY_INTEREST_PCT } from '../../../domain/rates.js';
@@ -9,7 +9,6 @@ import { FdicNote } from '../../components/FdicDisclosure.js';
 import { IconCircle } from '../../components/Icon.js';
 import { Card, Column } from '../../components/Layout.js';
 import { ListRow } from '../../components/ListRow.js';
-import { Logo } from '../../components/Logo.js';
 import { Screen } from '../../components/Screen.js';
 import { Text } from '../../components/Text.js';
 import { ROUTES } from '../../navigation/routes.js';
@@ -26,11 +25,6 @@ export function WelcomeScreen({ navigation }) {
   const endReason = useSelector(selectSessionEndReason);
   const [isFeeSheetOpen, setIsFeeSheetOpen] = useState(false);
 
-  const logo = (
-    <View style={styles.logo}>
-      <Logo />
-    </View>
-  );
   const footer = (
     <>
       <Button label="Create an account" onPress={() => navigation.navigate(ROUTES.signUp)} />
@@ -43,7 +37,7 @@ export function WelcomeScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Truepenny" leading={logo} footer={footer}>
+    <Screen title="Truepenny" hasLogo footer={footer}>
       {endReason === 'expired' && (
         <Banner
           tone="warning"
@@ -82,4 +76,4 @@ export function WelcomeScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ logo: { marginRight: 4 }, hero: { padding: 18 } });
+const styles = StyleSheet.create({ hero: { padding: 18 } });

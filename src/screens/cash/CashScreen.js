@@ -2,29 +2,28 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { YEARLY_INTEREST_PCT } from '../../../domain/rates.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
 import { FdicCard } from '../../components/FdicDisclosure.js';
+import { KeyFigure } from '../../components/KeyFigure.js';
 import { Column } from '../../components/Layout.js';
 import { PendingMoneyNotices } from '../../components/PendingMoneyNotices.js';
 import { SegmentedBar } from '../../components/ProgressBar.js';
-import { QueryView } from '../../components/QueryView.js';
+import { QueryView, RefreshFailure } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
-import { Text } from '../../components/Text.js';
 import { useAccounts } from '../../hooks/useAccounts.js';
 import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
 import { useGetCashBreakdownQuery } from '../../store/api/accountsApi.js';
 import { TransferButtons } from '../transfers/TransferButtons.js';
 import { CashLines } from './CashLines.js';
+import { CashTotals } from './CashTotals.js';
 
 function CashHeadline({ account }) {
   const { formatBalance } = useBalanceFormat();
   return (
     <Column gap={12}>
-      <Column>
-        <Text color="secondary">Available to invest</Text>
-        <Text variant="display">{formatBalance(account.cashAvailableCents)}</Text>
-        <Text color="secondary">
-          All your cash earns {YEARLY_INTEREST_PCT}% a year, even while held
-        </Text>
-      </Column>
+      <KeyFigure
+        label="Available to invest"
+        value={formatBalance(account.cashAvailableCents)}
+        caption={`Cash earns ${YEARLY_INTEREST_PCT}% a year, even while held`}
+      />
       <SegmentedBar
         aria-hidden
         segments={[
@@ -50,6 +49,8 @@ export function CashScreen() {
   const cashQuery = useGetCashBreakdownQuery(accountId ?? skipToken, {
     refetchOnMountOrArgChange: true,
   });
+  const breakdown = cashQuery.currentData;
+  const account = breakdown?.account ?? selectedAccount;
   const footer = <TransferButtons accountId={accountId} />;
 
   return (
@@ -63,12 +64,13 @@ export function CashScreen() {
           onChange={selectAccount}
         />
       )}
-      <QueryView query={accountId ? cashQuery : accountsQuery}>
-        {(breakdown) => (
+      <QueryView query={accountsQuery}>
+        {() => (
           <>
-            <CashHeadline account={breakdown.account} />
-            <PendingMoneyNotices account={breakdown.account} />
-            <CashLines breakdown={breakdown} />
+            <RefreshFailure query={cashQuery} />
+            <CashHeadline account={account} />
+            <PendingMoneyNotices account={account} />
+            {breakdown ? <CashLines breakdown={breakdown} /> : <CashTotals account={account} />}
           </>
         )}
       </QueryView>

@@ -16,7 +16,7 @@ import { useOpenCash } from '../../hooks/useOpenCash.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { useTotalValueCents } from './useTotalValueCents.js';
 
-function AvailableCash({ account }) {
+function AvailableCash({ account, isAccountNamed }) {
   const openCash = useOpenCash();
   const accountLabel = ACCOUNT_LABELS[account.type];
   const amountText = useBalanceFormat().formatBalance(account.cashAvailableCents);
@@ -29,9 +29,11 @@ function AvailableCash({ account }) {
       <Row gap={2}>
         <Row fill wrap gap={5} align="baseline">
           <Text variant="strong">Cash available</Text>
-          <Text variant="caption" color="secondary">
-            {accountLabel}
-          </Text>
+          {isAccountNamed && (
+            <Text variant="caption" color="secondary">
+              {accountLabel}
+            </Text>
+          )}
         </Row>
         <Text variant="heading" numeric>
           {amountText}
@@ -59,12 +61,13 @@ export function CashCard({ dashboard }) {
   const { selectedAccount: account, accountOptions, selectAccount } = useAccounts();
   const { formatBalance } = useBalanceFormat();
   if (!account) return null;
+  const hasAccountChoice = accountOptions.length > 1;
   const interestCents = dashboard.interestCentsByAccount[account.id] ?? 0;
 
   return (
     <>
       <Card>
-        {accountOptions.length > 1 && (
+        {hasAccountChoice && (
           <ChipGroup
             label="Account"
             layout="scroll"
@@ -73,7 +76,7 @@ export function CashCard({ dashboard }) {
             onChange={selectAccount}
           />
         )}
-        <AvailableCash account={account} />
+        <AvailableCash account={account} isAccountNamed={!hasAccountChoice} />
         <DetailRow label="Held for open orders" value={formatBalance(account.cashReservedCents)} />
         <DetailRow label="Interest this month" value={formatBalance(interestCents)} />
         <MatchEstimate dashboard={dashboard} />

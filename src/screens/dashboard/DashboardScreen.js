@@ -1,10 +1,8 @@
-import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button.js';
 import { Column } from '../../components/Layout.js';
-import { Logo } from '../../components/Logo.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
-import { Skeleton, SkeletonRows } from '../../components/Skeleton.js';
+import { Skeleton, SkeletonCard } from '../../components/Skeleton.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { InboxButton } from '../inbox/InboxButton.js';
@@ -24,8 +22,11 @@ function DashboardSkeleton() {
     <Column gap={10}>
       <Skeleton width={90} />
       <Skeleton width={180} height={34} />
+      <Skeleton width={140} />
       <Skeleton height={CHART_HEIGHT} />
-      <SkeletonRows />
+      <Skeleton height={52} />
+      <Shortcuts />
+      <SkeletonCard height={240} />
     </Column>
   );
 }
@@ -55,11 +56,7 @@ function Dashboard({ dashboard, holdings }) {
 
 export function DashboardScreen({ navigation }) {
   const query = useDashboardQuery();
-  const logo = (
-    <View style={styles.logo}>
-      <Logo />
-    </View>
-  );
+
   const actions = (
     <>
       <IconButton
@@ -72,7 +69,7 @@ export function DashboardScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Truepenny" leading={logo} actions={actions} isRefreshable>
+    <Screen title="Truepenny" hasLogo actions={actions} isRefreshable>
       <UnansweredOrderBanner />
       <UnansweredTransferBanner />
       <QueryView query={query} skeleton={<DashboardSkeleton />}>
@@ -81,5 +78,3 @@ export function DashboardScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ logo: { marginRight: 8 } });

@@ -7,7 +7,6 @@ import { Column, Row } from '../../components/Layout.js';
 import { RANGE_DESCRIPTIONS, RangeChart, formatPointTime } from '../../components/RangeChart.js';
 import { Text } from '../../components/Text.js';
 import { useAccounts } from '../../hooks/useAccounts.js';
-import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { useGetPortfolioChartQuery } from '../../store/api/dashboardApi.js';
@@ -25,18 +24,6 @@ function AddCashButton() {
       disabled={!useIsOnline()}
       onPress={() => navigation.navigate(ROUTES.newTransfer, { direction: 'deposit', accountId })}
     />
-  );
-}
-
-function TransfersNote({ points }) {
-  const { formatBalance } = useBalanceFormat();
-  const addedCents = points.at(-1).netDepositCents - points[0].netDepositCents;
-  if (addedCents === 0) return null;
-  return (
-    <Text variant="caption" color="secondary" align="center">
-      The chart leaves out the {formatBalance(Math.abs(addedCents))} you{' '}
-      {addedCents > 0 ? 'added' : 'took out'}.
-    </Text>
   );
 }
 
@@ -58,7 +45,7 @@ export function PortfolioOverview({ dashboard }) {
     <Column gap={6}>
       <Column>
         <HideBalancesButton />
-        <Row spread wrap>
+        <Row>
           <TotalValue dashboard={dashboard} scrubbedPoint={scrubbedPoint} />
           <AddCashButton />
         </Row>
@@ -82,7 +69,9 @@ export function PortfolioOverview({ dashboard }) {
             scrubIndex={scrubIndex}
             onScrub={setScrubIndex}
           />
-          {points.length > 0 && <TransfersNote points={points} />}
+          <Text variant="caption" color="secondary" align="center">
+            The chart shows gains and losses, not transfers
+          </Text>
         </Column>
       )}
     </Column>

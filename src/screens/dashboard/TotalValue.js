@@ -1,14 +1,15 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { formatPercent } from '../../../domain/formatNumber.js';
 import { calculateChange } from '../../../domain/portfolio.js';
 import { Icon } from '../../components/Icon.js';
+import { ChangeLine } from '../../components/KeyFigure.js';
 import { Column, Row } from '../../components/Layout.js';
-import { Text } from '../../components/Text.js';
+import { Text, estimateMinimumWidth } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
-import { getChangeColor } from '../../components/tones.js';
 import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
 import { preferencesChanged, selectAreBalancesHidden } from '../../store/preferencesSlice.js';
+import { TEXT_VARIANTS } from '../../theme/typography.js';
 import { useTotalValueCents } from './useTotalValueCents.js';
 
 export function HideBalancesButton() {
@@ -37,9 +38,23 @@ export function TotalValue({ dashboard, scrubbedPoint }) {
   const { formatBalance } = useBalanceFormat();
   const liveValueCents = useTotalValueCents(dashboard);
   const valueText = formatBalance(scrubbedPoint?.valueCents ?? liveValueCents);
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const scale = Math.min(1, availableWidth / estimateMinimumWidth(valueText, 'display'));
+
+  function measureWidth({ nativeEvent: { layout } }) {
+    // A hidden screen measures 0.
+    if (layout.width > 0) setAvailableWidth(layout.width);
+  }
+
   return (
-    <Column accessible role="group" aria-label={`Total value: ${valueText}`}>
-      <Text variant="display" numeric>
+    <Column
+      fill
+      onLayout={measureWidth}
+      accessible
+      role="group"
+      aria-label={`Total value: ${valueText}`}
+    >
+      <Text variant="display" numeric style={{ fontSize: scale * TEXT_VARIANTS.display.fontSize }}>
         {valueText}
       </Text>
     </Column>
@@ -57,12 +72,12 @@ export function ValueChange({ dashboard, points, isLive, caption }) {
 
   const { changeCents, changePct } = calculateChange(isLive ? [...points, current] : points);
   return (
-    <Text color="secondary">
-      <Text variant="strong" color={getChangeColor(changeCents)} numeric>
-        {formatBalance(changeCents, { signed: true })} ({formatPercent(Math.abs(changePct))})
-      </Text>{' '}
-      {caption}
-    </Text>
+    <ChangeLine
+      change={changeCents}
+      changeText={formatBalance(changeCents, { signed: true })}
+      changePct={changePct}
+      caption={caption}
+    />
   );
 }
 

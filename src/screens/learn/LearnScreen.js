@@ -5,6 +5,7 @@ import { Column } from '../../components/Layout.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
+import { Skeleton, SkeletonCard } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { TextTabs } from '../../components/TextTabs.js';
 import { ROUTES } from '../../navigation/routes.js';
@@ -42,6 +43,16 @@ function LessonList({ lessons, onOpen }) {
   );
 }
 
+function LessonListSkeleton() {
+  return (
+    <>
+      <Skeleton height={36} />
+      <SkeletonCard height={126} />
+      <SkeletonCard height={126} />
+    </>
+  );
+}
+
 export function LearnScreen({ navigation }) {
   const [category, setCategory] = useState(LESSON_CATEGORIES[0]);
   const lessonsQuery = useGetLessonsQuery();
@@ -53,7 +64,7 @@ export function LearnScreen({ navigation }) {
   return (
     <Screen title="Learn" isRefreshable>
       <TextTabs options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
-      <QueryView query={lessonsQuery}>
+      <QueryView query={lessonsQuery} skeleton={<LessonListSkeleton />}>
         {(lessons) => (
           <LessonList
             lessons={lessons.filter((lesson) => lesson.category === category)}

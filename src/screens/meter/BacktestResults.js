@@ -2,7 +2,7 @@ import { BACKTEST_RANGES } from '../../../domain/backtestRanges.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
 import { Divider } from '../../components/Layout.js';
 import { QueryView } from '../../components/QueryView.js';
-import { Skeleton } from '../../components/Skeleton.js';
+import { SkeletonCard, SkeletonDetails } from '../../components/Skeleton.js';
 import { BacktestChart } from './BacktestChart.js';
 import { MetricsTable } from './ComparisonTable.js';
 import { NotEnoughHistory } from './NotEnoughHistory.js';
@@ -15,7 +15,7 @@ export function BacktestResults({ query, range, onRangeChange }) {
     <>
       <QueryView
         query={query}
-        skeleton={<Skeleton height={234} />}
+        skeleton={<SkeletonCard height={234} />}
         errorTitle="We couldn't load this asset's backtest"
       >
         {(backtest) => <BacktestChart backtest={backtest} />}
@@ -27,7 +27,7 @@ export function BacktestResults({ query, range, onRangeChange }) {
         value={range}
         onChange={onRangeChange}
       />
-      {isLoading && <Skeleton height={107} />}
+      {isLoading && <SkeletonDetails />}
       {query.currentData && (
         <>
           <Divider />

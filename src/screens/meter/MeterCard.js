@@ -7,7 +7,7 @@ import { TextButton } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { Card, Divider, Row } from '../../components/Layout.js';
 import { QueryView } from '../../components/QueryView.js';
-import { Skeleton } from '../../components/Skeleton.js';
+import { Skeleton, SkeletonCard, SkeletonDetails } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { ROUTES } from '../../navigation/routes.js';
@@ -79,13 +79,23 @@ function ScoreDetails({ meterScore, onShowBacktest }) {
   );
 }
 
+function MeterSkeleton() {
+  return (
+    <>
+      <SkeletonCard height={68} />
+      <SkeletonDetails rowCount={5} />
+      <Skeleton height={62} />
+    </>
+  );
+}
+
 export function MeterCard({ symbol, onShowBacktest }) {
   const query = useMeterScoreQuery(symbol);
   return (
     <Card>
       <QueryView
         query={query}
-        skeleton={<Skeleton height={260} />}
+        skeleton={<MeterSkeleton />}
         errorTitle="We couldn't load the AI meter"
       >
         {(meterScore) => <ScoreDetails meterScore={meterScore} onShowBacktest={onShowBacktest} />}

@@ -1,4 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { insertDateSlashes, parseBirthDate } from '../../../domain/birthDate.js';
 import { formatDate } from '../../../domain/formatTime.js';
 import { Banner } from '../../components/Banner.js';
@@ -39,7 +40,7 @@ export function PersonalFields({ form }) {
         placeholder="MM/DD/YYYY"
         hint={date ? formatDate(date) : 'You must be 18 or older.'}
         inputMode="numeric"
-        autoComplete="birthdate-full"
+        autoComplete="bday"
         onChangeText={(text) => dobField.onChange(insertDateSlashes(text))}
         onSubmitEditing={form.submitForm}
       />
@@ -71,6 +72,15 @@ export function SsnFields({ form }) {
 }
 
 // On Android, React Native maps 'address-line1' and 'address-line2' to the state and the city.
+const ADDRESS_AUTOFILL = Platform.select({
+  android: {
+    unit: 'postal-address-extended',
+    city: 'postal-address-locality',
+    state: 'postal-address-region',
+  },
+  default: { unit: 'address-line2', city: 'address-level2', state: 'address-level1' },
+});
+
 export function AddressFields({ form }) {
   return (
     <>
@@ -87,7 +97,7 @@ export function AddressFields({ form }) {
         name="address.line2"
         nextName="address.city"
         label="Apartment or unit (optional)"
-        autoComplete="postal-address-extended"
+        autoComplete={ADDRESS_AUTOFILL.unit}
         textContentType="streetAddressLine2"
       />
       <NameField
@@ -95,7 +105,7 @@ export function AddressFields({ form }) {
         name="address.city"
         nextName="address.state"
         label="City"
-        autoComplete="postal-address-locality"
+        autoComplete={ADDRESS_AUTOFILL.city}
         textContentType="addressCity"
       />
       <Row gap={10} align="flex-start">
@@ -105,7 +115,7 @@ export function AddressFields({ form }) {
             name="address.state"
             nextName="address.postalCode"
             label="State"
-            autoComplete="postal-address-region"
+            autoComplete={ADDRESS_AUTOFILL.state}
             textContentType="addressState"
           />
         </Column>

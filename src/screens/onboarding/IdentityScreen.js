@@ -4,7 +4,6 @@ import { useDispatch } from 'react-redux';
 import { createIdentityFormSchema } from '../../../domain/identity.js';
 import { Button } from '../../components/Button.js';
 import { FormHeading } from '../../components/FormHeading.js';
-import { Column } from '../../components/Layout.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { Screen } from '../../components/Screen.js';
 import { SignOutButton } from '../../components/SignOutButton.js';
@@ -33,7 +32,7 @@ const STEPS = [
   },
   {
     title: 'Your Social Security number',
-    message: 'It is needed to confirm your identity and for tax reporting.',
+    message: 'We need it to confirm your identity and for tax reporting.',
     fieldMask: { ssn: true },
     Fields: SsnFields,
   },
@@ -99,7 +98,13 @@ function IdentityStep({ stepIndex, draft, onStepChange }) {
   );
 
   return (
-    <Screen title={stepLabel} onBack={goBack} error={form.error} footer={footer}>
+    <Screen
+      title={stepLabel}
+      onBack={goBack}
+      actions={isFirstStep && <SignOutButton compact variant="plain" />}
+      error={form.error}
+      footer={footer}
+    >
       <ProgressBar
         label={stepLabel}
         fraction={(stepIndex + 1) / STEPS.length}
@@ -107,12 +112,6 @@ function IdentityStep({ stepIndex, draft, onStepChange }) {
       />
       <FormHeading title={title} message={message} />
       <Fields form={form} draft={draft} />
-      {isFirstStep && (
-        <>
-          <Column fill />
-          <SignOutButton />
-        </>
-      )}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { listAddressLines } from '../../../domain/address.js';
 import { formatDate } from '../../../domain/formatTime.js';
 import {
   EMPLOYMENT_LABELS,
@@ -41,15 +42,14 @@ function FormSelectField({ control, name, ...selectProps }) {
 
 function IdentitySummary({ draft }) {
   const { legalName, dob, ssn, address } = earlierStepsSchema.parse(draft);
-  const { line1, line2, city, state, postalCode } = address;
-  const addressText = [line1, line2, city, `${state} ${postalCode}`].filter(Boolean).join(', ');
+
   return (
     <Card>
       <Text variant="heading">Check your details</Text>
-      <DetailRow label="Name" value={legalName} />
+      <DetailRow label="Legal name" value={legalName} />
       <DetailRow label="Date of birth" value={formatDate(dob)} />
-      <DetailRow label="SSN" value={`•••-••-${ssn.slice(-4)}`} />
-      <DetailRow label="Address" value={addressText} />
+      <DetailRow label="SSN" value={`Ends in ${ssn.slice(-4)}`} />
+      <DetailRow label="Address" value={listAddressLines(address).join('\n')} />
     </Card>
   );
 }

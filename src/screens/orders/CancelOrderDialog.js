@@ -1,7 +1,7 @@
 import { formatCents } from '../../../domain/formatNumber.js';
 import { describeOrder } from '../../../domain/orderText.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
-import { useCancelOrderMutation } from '../../store/api/ordersApi.js';
+import { MutationDialog } from '../../components/MutationDialog.js';
+import { ordersApi } from '../../store/api/ordersApi.js';
 
 function getDialogText(order, isEdit) {
   if (isEdit) {
@@ -23,24 +23,15 @@ function getDialogText(order, isEdit) {
 }
 
 export function CancelOrderDialog({ order, isEdit, onRequested, onClose }) {
-  const [cancelOrder, { isLoading, error }] = useCancelOrderMutation();
-
-  async function requestCancel() {
-    const { data } = await cancelOrder(order.id);
-    if (!data) return;
-    onClose();
-    onRequested?.();
-  }
-
   return (
-    <ConfirmDialog
+    <MutationDialog
       {...getDialogText(order, isEdit)}
       cancelLabel="Keep order"
       isDestructive={!isEdit}
-      isLoading={isLoading}
-      error={error}
-      onConfirm={requestCancel}
-      onCancel={onClose}
+      endpoint={ordersApi.endpoints.cancelOrder}
+      argument={order.id}
+      onSuccess={onRequested}
+      onClose={onClose}
     />
   );
 }

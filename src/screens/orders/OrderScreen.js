@@ -6,6 +6,7 @@ import { Column, Divider } from '../../components/Layout.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
+import { Skeleton, SkeletonCard, SkeletonRows } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { useAccounts } from '../../hooks/useAccounts.js';
 import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
@@ -60,6 +61,17 @@ function CurrentFigures({ order }) {
   );
 }
 
+function OrderSkeleton() {
+  return (
+    <>
+      <SkeletonRows rowCount={1} />
+      <Skeleton width={180} height={36} />
+      <SkeletonCard height={170} />
+      <SkeletonRows rowCount={2} />
+    </>
+  );
+}
+
 export function OrderScreen({ navigation, route }) {
   const orderQuery = useGetOrderQuery(route.params.orderId);
   const order = orderQuery.currentData;
@@ -69,7 +81,7 @@ export function OrderScreen({ navigation, route }) {
       isRefreshable
       footer={order && <OrderActions key={order.id} order={order} />}
     >
-      <QueryView query={orderQuery}>
+      <QueryView query={orderQuery} skeleton={<OrderSkeleton />}>
         {() => (
           <>
             <Column gap={4}>

@@ -5,6 +5,7 @@ import { describeRecurrence } from '../../../domain/schedules.js';
 import { ListRow } from '../../components/ListRow.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Section } from '../../components/Section.js';
+import { SkeletonRows } from '../../components/Skeleton.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { useGetSchedulesQuery } from '../../store/api/transfersApi.js';
@@ -55,7 +56,7 @@ export function AutomaticContributions({ account, goal }) {
   const schedulesQuery = useGetSchedulesQuery();
   return (
     <Section title="Automatic contributions" gap={2}>
-      <QueryView query={schedulesQuery}>
+      <QueryView query={schedulesQuery} skeleton={<SkeletonRows rowCount={1} />}>
         {(schedules) => (
           <ScheduleRows
             account={account}

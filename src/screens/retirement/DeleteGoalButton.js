@@ -1,20 +1,12 @@
 import { useState } from 'react';
 import { TextButton } from '../../components/Button.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { MutationDialog } from '../../components/MutationDialog.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useDeleteGoalMutation } from '../../store/api/retirementApi.js';
+import { retirementApi } from '../../store/api/retirementApi.js';
 
 export function DeleteGoalButton({ accountId, onDeleted }) {
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const [deleteGoal, { isLoading, error }] = useDeleteGoalMutation();
-
-  async function confirmDeletion() {
-    const { data: deletedGoal } = await deleteGoal(accountId);
-    if (!deletedGoal) return;
-    setIsConfirming(false);
-    onDeleted();
-  }
 
   return (
     <>
@@ -25,16 +17,16 @@ export function DeleteGoalButton({ accountId, onDeleted }) {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ConfirmDialog
+        <MutationDialog
           title="Delete this goal?"
           message="Your money and automatic contributions stay as they are."
           cancelLabel="Keep goal"
           confirmLabel="Delete"
           isDestructive
-          isLoading={isLoading}
-          error={error}
-          onConfirm={confirmDeletion}
-          onCancel={() => setIsConfirming(false)}
+          endpoint={retirementApi.endpoints.deleteGoal}
+          argument={accountId}
+          onSuccess={onDeleted}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

@@ -24,7 +24,7 @@ export function IraCashCard({ account }) {
   return (
     <Card gap={10}>
       <DetailRow
-        label="Cash to invest"
+        label="Cash available"
         value={formatBalance(account.cashAvailableCents)}
         isTotal
         onPress={() => openCash(account.id)}
@@ -33,7 +33,7 @@ export function IraCashCard({ account }) {
         Contributions arrive as cash. Nothing is invested until you choose what to buy.
       </Text>
       {account.cashAvailableCents >= MINIMUM_AMOUNT_CENTS && (
-        <Button compact label="Invest this cash" onPress={startInvesting} />
+        <Button compact variant="secondary" label="Invest this cash" onPress={startInvesting} />
       )}
       <FdicNote />
     </Card>

@@ -1,10 +1,10 @@
 import { ACCOUNT_LABELS } from '../../../domain/accounts.js';
 import { getAccountValueCents } from '../../../domain/accountValue.js';
 import { Banner } from '../../components/Banner.js';
-import { Column } from '../../components/Layout.js';
+import { KeyFigure } from '../../components/KeyFigure.js';
 import { PendingMoneyNotices } from '../../components/PendingMoneyNotices.js';
 import { QueryView } from '../../components/QueryView.js';
-import { Text } from '../../components/Text.js';
+import { SkeletonCard } from '../../components/Skeleton.js';
 import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
 import { useGetGoalsQuery } from '../../store/api/retirementApi.js';
 import { useGetIraContributionsQuery } from '../../store/api/transfersApi.js';
@@ -23,10 +23,10 @@ export function IraOverview({ account, holdings }) {
 
   return (
     <>
-      <Column>
-        <Text color="secondary">{ACCOUNT_LABELS[account.type]} value</Text>
-        <Text variant="display">{formatBalance(savedCents)}</Text>
-      </Column>
+      <KeyFigure
+        label={`${ACCOUNT_LABELS[account.type]} value`}
+        value={formatBalance(savedCents)}
+      />
       {account.status === 'opening' && (
         <Banner
           icon="clock-outline"
@@ -34,11 +34,19 @@ export function IraOverview({ account, holdings }) {
         />
       )}
       <PendingMoneyNotices account={account} />
-      <QueryView query={goalsQuery} errorTitle="We couldn't load your goal">
+      <QueryView
+        query={goalsQuery}
+        skeleton={<SkeletonCard height={300} />}
+        errorTitle="We couldn't load your goal"
+      >
         {() => <GoalCard accountId={account.id} goal={goal} savedCents={savedCents} />}
       </QueryView>
       <IraCashCard account={account} />
-      <QueryView query={contributionsQuery} errorTitle="We couldn't load your contributions">
+      <QueryView
+        query={contributionsQuery}
+        skeleton={<SkeletonCard height={210} />}
+        errorTitle="We couldn't load your contributions"
+      >
         {(taxYears) => <ContributionsCard taxYears={taxYears} />}
       </QueryView>
       <AutomaticContributions account={account} goal={goal} />

@@ -3,6 +3,7 @@ import { ACCOUNT_LABELS } from '../../../domain/accounts.js';
 import { MONTHLY_FEE_PCT } from '../../../domain/rates.js';
 import { Button } from '../../components/Button.js';
 import { DetailRow } from '../../components/DetailRow.js';
+import { FormHeading } from '../../components/FormHeading.js';
 import { Card } from '../../components/Layout.js';
 import { Screen } from '../../components/Screen.js';
 import { OptionList } from '../../components/SelectField.js';
@@ -39,7 +40,7 @@ export function OpenIraScreen({ navigation }) {
 
   return (
     <Screen title="Open an IRA" error={error} footer={footer}>
-      <Text variant="headline">Choose your IRA</Text>
+      <FormHeading title="Choose your IRA" />
       <OptionList label="IRA type" options={options} value={type} onChange={setType} />
       <RothIncomeNotice accountType={type} tone="warning" />
       <Card gap={12}>

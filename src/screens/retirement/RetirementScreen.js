@@ -1,13 +1,13 @@
 import { ACCOUNT_LABELS, isIra } from '../../../domain/accounts.js';
 import { Button, TextButton } from '../../components/Button.js';
 import { ChipGroup } from '../../components/ChipGroup.js';
-import { Row } from '../../components/Layout.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Screen } from '../../components/Screen.js';
 import { useAccounts } from '../../hooks/useAccounts.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useValuedHoldings } from '../../hooks/useValuedHoldings.js';
 import { ROUTES } from '../../navigation/routes.js';
+import { TransferButtons } from '../transfers/TransferButtons.js';
 import { listUnopenedIraOptions } from './iraOptions.js';
 import { IraOverview } from './IraOverview.js';
 import { RetirementIntro } from './RetirementIntro.js';
@@ -30,25 +30,12 @@ export function RetirementScreen({ navigation, route }) {
     );
   }
 
-  const canTransfer = isOnline && ira.status === 'active';
-  const openTransfer = (direction) =>
-    navigation.navigate(ROUTES.newTransfer, { direction, accountId: ira.id });
   const footer = (
-    <Row gap={10}>
-      <Button
-        fill
-        variant="secondary"
-        label="Withdraw"
-        disabled={!canTransfer}
-        onPress={() => openTransfer('withdrawal')}
-      />
-      <Button
-        fill
-        label="Contribute"
-        disabled={!canTransfer}
-        onPress={() => openTransfer('deposit')}
-      />
-    </Row>
+    <TransferButtons
+      accountId={ira.id}
+      depositLabel="Contribute"
+      disabled={ira.status !== 'active'}
+    />
   );
 
   // The key resets the scroll position when another IRA is shown.

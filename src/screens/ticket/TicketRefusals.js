@@ -3,6 +3,7 @@ import { formatCents } from '../../../domain/formatNumber.js';
 import { Banner } from '../../components/Banner.js';
 import { TextButton } from '../../components/Button.js';
 import { ROUTES } from '../../navigation/routes.js';
+import { NothingToSellBanner } from './NothingToSellBanner.js';
 
 const CODES_FIXED_BY_DEPOSIT = ['insufficient_cash', 'debt_outstanding'];
 
@@ -24,6 +25,8 @@ function getLimitOrderAction({ changeOrderType }) {
 export function TicketRefusalBanner({ ticket }) {
   const { marketRefusal, refusal, fieldErrors, values } = ticket;
   const addCashAction = useAddCashAction(refusal, values.accountId);
+  if (values.side === 'sell' && !ticket.market.holding)
+    return <NothingToSellBanner ticket={ticket} />;
   if (marketRefusal) {
     return (
       <Banner

@@ -3,15 +3,15 @@ import { useState } from 'react';
 import { describeBank } from '../../../domain/bankLinks.js';
 import { Badge } from '../../components/Badge.js';
 import { IconButton, TextButton } from '../../components/Button.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { ListRow } from '../../components/ListRow.js';
+import { MutationDialog } from '../../components/MutationDialog.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Section } from '../../components/Section.js';
 import { SkeletonRows } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES } from '../../navigation/routes.js';
-import { useGetBankLinksQuery, useRemoveBankLinkMutation } from '../../store/api/transfersApi.js';
+import { transfersApi, useGetBankLinksQuery } from '../../store/api/transfersApi.js';
 
 const STATUS_BADGES = {
   pending: { label: 'Verifying', tone: 'warning' },
@@ -20,24 +20,16 @@ const STATUS_BADGES = {
 };
 
 function RemoveBankDialog({ bankLink, onClose }) {
-  const [removeBankLink, { isLoading, error }] = useRemoveBankLinkMutation();
-
-  async function confirmRemoval() {
-    const result = await removeBankLink(bankLink.id);
-    if (!result.error) onClose();
-  }
-
   return (
-    <ConfirmDialog
+    <MutationDialog
       title={`Remove ${describeBank(bankLink)}?`}
       message="Any recurring deposits from it will be paused. Transfers already on their way still finish."
       cancelLabel="Keep it"
       confirmLabel="Remove"
       isDestructive
-      isLoading={isLoading}
-      error={error}
-      onConfirm={confirmRemoval}
-      onCancel={onClose}
+      endpoint={transfersApi.endpoints.removeBankLink}
+      argument={bankLink.id}
+      onClose={onClose}
     />
   );
 }

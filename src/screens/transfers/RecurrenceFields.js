@@ -45,6 +45,7 @@ export function RecurrenceFields({ form: { values, changeValue }, isRecurringOnl
         <SelectField
           label={dayField.label}
           options={dayField.options}
+          isGrid={values.frequency === 'monthly'}
           value={values[dayField.name]}
           onChange={(day) => changeValue(dayField.name, day)}
         />

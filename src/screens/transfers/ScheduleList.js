@@ -1,37 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { TextButton } from '../../components/Button.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { Column } from '../../components/Layout.js';
+import { MutationDialog } from '../../components/MutationDialog.js';
 import { QueryView } from '../../components/QueryView.js';
 import { Section } from '../../components/Section.js';
 import { SkeletonRows } from '../../components/Skeleton.js';
 import { Text } from '../../components/Text.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES } from '../../navigation/routes.js';
-import { useCancelScheduleMutation, useGetSchedulesQuery } from '../../store/api/transfersApi.js';
+import { transfersApi, useGetSchedulesQuery } from '../../store/api/transfersApi.js';
 import { ScheduleCard } from './ScheduleCard.js';
 import { describeTransfer } from './transferText.js';
 
 function CancelScheduleDialog({ schedule, onClose }) {
-  const [cancelSchedule, { isLoading, error }] = useCancelScheduleMutation();
-
-  async function confirmCancel() {
-    const { data } = await cancelSchedule(schedule.id);
-    if (data) onClose();
-  }
-
   return (
-    <ConfirmDialog
+    <MutationDialog
       title={`Cancel your ${describeTransfer(schedule)}?`}
       message="We won't make any more. A deposit already on its way still arrives."
       cancelLabel="Keep it"
       confirmLabel="Cancel it"
       isDestructive
-      isLoading={isLoading}
-      error={error}
-      onConfirm={confirmCancel}
-      onCancel={onClose}
+      endpoint={transfersApi.endpoints.cancelSchedule}
+      argument={schedule.id}
+      onClose={onClose}
     />
   );
 }

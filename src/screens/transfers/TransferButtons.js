@@ -5,9 +5,9 @@ import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { ROUTES } from '../../navigation/routes.js';
 
 /** Without `accountId`, the form starts on the selected account. */
-export function TransferButtons({ accountId }) {
+export function TransferButtons({ accountId, depositLabel = 'Add cash', disabled }) {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const isDisabled = !useIsOnline() || disabled;
   const openTransfer = (direction) =>
     navigation.navigate(ROUTES.newTransfer, { direction, accountId });
   return (
@@ -16,10 +16,15 @@ export function TransferButtons({ accountId }) {
         fill
         variant="secondary"
         label="Withdraw"
-        disabled={!isOnline}
+        disabled={isDisabled}
         onPress={() => openTransfer('withdrawal')}
       />
-      <Button fill label="Add cash" disabled={!isOnline} onPress={() => openTransfer('deposit')} />
+      <Button
+        fill
+        label={depositLabel}
+        disabled={isDisabled}
+        onPress={() => openTransfer('deposit')}
+      />
     </Row>
   );
 }

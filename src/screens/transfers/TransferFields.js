@@ -6,6 +6,7 @@ import { DetailRow } from '../../components/DetailRow.js';
 import { Column } from '../../components/Layout.js';
 import { QueryView } from '../../components/QueryView.js';
 import { SelectField } from '../../components/SelectField.js';
+import { SkeletonCard } from '../../components/Skeleton.js';
 import { FormTextField } from '../../components/TextField.js';
 import { useAccounts } from '../../hooks/useAccounts.js';
 import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
@@ -56,7 +57,11 @@ export function DepositFields({ form, isRecurringOnly }) {
       <AmountField form={form} hint="$5 or more, with no fee." />
       <RecurrenceFields form={form} isRecurringOnly={isRecurringOnly} />
       {form.isContribution && (
-        <QueryView query={form.contributionsQuery} errorTitle="We couldn't load your IRA limit">
+        <QueryView
+          query={form.contributionsQuery}
+          skeleton={<SkeletonCard height={170} />}
+          errorTitle="We couldn't load your IRA limit"
+        >
           {(openYears) => <IraRoomCard form={form} openYears={openYears} />}
         </QueryView>
       )}

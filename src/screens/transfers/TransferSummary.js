@@ -6,7 +6,8 @@ import { describeRecurrence, getNextRunDate } from '../../../domain/schedules.js
 import { getNewYorkDate } from '../../../domain/time.js';
 import { Banner } from '../../components/Banner.js';
 import { DetailRow } from '../../components/DetailRow.js';
-import { Card, Column } from '../../components/Layout.js';
+import { KeyFigure } from '../../components/KeyFigure.js';
+import { Card } from '../../components/Layout.js';
 import { Text } from '../../components/Text.js';
 import { useAccounts } from '../../hooks/useAccounts.js';
 import { useServerTime } from '../../hooks/useServerTime.js';
@@ -40,10 +41,7 @@ export function TransferSummary({ kind, request }) {
 
   return (
     <>
-      <Column>
-        <Text color="secondary">{label}</Text>
-        <Text variant="display">{formatCents(request.amountCents)}</Text>
-      </Column>
+      <KeyFigure label={label} value={formatCents(request.amountCents)} />
       {isWithdrawal && isIra(findAccount(request.accountId)) && (
         <Banner
           tone="warning"

@@ -1,7 +1,7 @@
 import { api } from './api.js';
 import { createFullListQuery } from './paging.js';
 
-const alertsApi = api.injectEndpoints({
+export const alertsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getAlerts: build.query({
       queryFn: createFullListQuery(() => ({ url: '/alerts' })),
@@ -22,9 +22,4 @@ const alertsApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useGetAlertsQuery,
-  useCreateAlertMutation,
-  useSetAlertActiveMutation,
-  useDeleteAlertMutation,
-} = alertsApi;
+export const { useGetAlertsQuery, useCreateAlertMutation, useSetAlertActiveMutation } = alertsApi;

@@ -16,9 +16,4 @@ export const ordersApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useGetOpenOrdersQuery,
-  useGetOrdersInfiniteQuery,
-  useGetOrderQuery,
-  useCancelOrderMutation,
-} = ordersApi;
+export const { useGetOpenOrdersQuery, useGetOrdersInfiniteQuery, useGetOrderQuery } = ordersApi;

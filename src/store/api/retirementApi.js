@@ -2,7 +2,7 @@ import { api } from './api.js';
 
 const getGoalPath = (accountId) => `/accounts/${accountId}/goal`;
 
-const retirementApi = api.injectEndpoints({
+export const retirementApi = api.injectEndpoints({
   endpoints: (build) => ({
     openAccount: build.mutation({
       query: (type) => ({ url: '/accounts', method: 'POST', body: { type } }),
@@ -24,9 +24,4 @@ const retirementApi = api.injectEndpoints({
   }),
 });
 
-export const {
-  useOpenAccountMutation,
-  useGetGoalsQuery,
-  useSaveGoalMutation,
-  useDeleteGoalMutation,
-} = retirementApi;
+export const { useOpenAccountMutation, useGetGoalsQuery, useSaveGoalMutation } = retirementApi;

@@ -35,6 +35,4 @@ export const {
   useGetIraContributionsQuery,
   useGetTransfersInfiniteQuery,
   useUpdateScheduleMutation,
-  useCancelScheduleMutation,
-  useRemoveBankLinkMutation,
 } = transfersApi;
