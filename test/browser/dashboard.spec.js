@@ -43,6 +43,12 @@ test('hiding balances leaves no amount on the screen', async ({ stack, app }) =>
   await expect(app.getText(/\$[\d,]+\.\d\d/)).toHaveCount(0);
 });
 
+test('a hidden gain keeps its sign', async ({ stack, app }) => {
+  await openWithHolding(stack, app);
+  await app.tapButton('Hide balances');
+  await expect(app.getText('+•••• (0.84%) today')).toBeVisible();
+});
+
 test('the cash card switches to an IRA', async ({ stack, app }) => {
   const { api } = await openWithCash(stack, app);
   await api.post('/accounts', { type: 'roth_ira' });
@@ -51,12 +57,18 @@ test('the cash card switches to an IRA', async ({ stack, app }) => {
   await expect(app.getRow('Total value', '$100.00')).toBeVisible();
 });
 
-test('a holding keeps its value while a split waits for an open order', async ({ stack, app }) => {
-  const { api, accountId } = await openWithHolding(stack, app);
-  const terms = { symbol: 'INTC', side: 'sell', type: 'limit', quantity: '1', limitPrice: '40' };
-  await api.post('/orders', { accountId, ...terms });
-  await stack.sandbox.post('/behaviour', { holdCancels: true });
+test('a holding keeps its value while a split waits for an open order', async ({
+  page,
+  stack,
+  app,
+}) => {
+  const investor = await openWithHolding(stack, app);
+  const terms = { symbol: 'INTC', side: 'buy', type: 'limit', quantity: '1', limitPrice: '30' };
+  const order = await investor.api.post('/orders', { accountId: investor.accountId, ...terms });
+  // A fill past its limit is set aside, which keeps the order open through the split.
+  await stack.sandbox.post(`/orders/${order.id}/fill`, { price: '31' });
   await stack.sandbox.post('/splits', { symbol: 'INTC', ratio: '10' });
   await stack.sandbox.post('/quotes', { symbol: 'INTC', price: '3.50' });
+  await page.reload();
   await expect(app.getButton(/^INTC 2 shares \$70\.00/)).toBeVisible();
 });

@@ -65,3 +65,10 @@ test('a split scales the position on screen and keeps its cost', async ({ stack,
   await expect(app.getRow('You own', '20 shares')).toBeVisible();
   await expect(app.getRow('Total cost', '$60.00')).toBeVisible();
 });
+
+test('the 52-week high follows a live price past it', async ({ stack, app }) => {
+  await app.openAs(await stack.createInvestor());
+  await app.openAsset('INTC', 'Intel');
+  await stack.sandbox.post('/quotes', { symbol: 'INTC', price: '999' });
+  await expect(app.getRow('52-week high', '$999.00')).toBeVisible();
+});

@@ -1,5 +1,6 @@
 import { fillPriceAlert } from './support/alerts.js';
 import { expect, test } from './support/fixtures.js';
+import { linkBank } from './support/onboarding.js';
 import { openWithCash } from './support/trading.js';
 
 const PAST_TIMEOUT_DELAY_MS = 11_000;
@@ -56,4 +57,14 @@ test('a screen whose data times out offers a retry', async ({ stack, app }) => {
   await expect(app.getText(TIMEOUT_TEXT)).toBeVisible();
   await app.tapButton('Try again');
   await expect(app.getText('No alerts yet')).toBeVisible();
+});
+
+test('a failed submit is in view on a scrolled form', async ({ page, stack, app }) => {
+  await page.setViewportSize({ width: 320, height: 360 });
+  await app.openAs(await stack.createInvestor());
+  await app.tapButton('Transfers');
+  const fault = { path: '/bank-links', method: 'POST', status: 503, message: 'Try again later.' };
+  await stack.sandbox.post('/faults', fault);
+  await linkBank(app);
+  await expect(app.getText(fault.message)).toBeInViewport({ ratio: 1 });
 });

@@ -1,4 +1,5 @@
 import { ASSET_CLASS_LABELS } from '../../../domain/assets.js';
+import { Decimal } from '../../../domain/decimal.js';
 import {
   formatApproximatePrice,
   formatPercent,
@@ -20,15 +21,27 @@ function PreviousClose({ symbol }) {
   ) : null;
 }
 
-function HistoryStats({ stats: { yearHigh, yearLow, yearChangePct, averageVolume } }) {
+/** The stats end at the last close, and the live price may have passed them. */
+function YearRange({ symbol, yearHigh, yearLow }) {
+  const price = Decimal(useQuote(symbol)?.price ?? yearHigh);
   return (
     <>
-      {yearHigh !== null && (
-        <DetailRow label="52-week high" value={formatApproximatePrice(yearHigh)} />
-      )}
-      {yearLow !== null && (
-        <DetailRow label="52-week low" value={formatApproximatePrice(yearLow)} />
-      )}
+      <DetailRow
+        label="52-week high"
+        value={formatApproximatePrice(price.gt(yearHigh) ? price : yearHigh)}
+      />
+      <DetailRow
+        label="52-week low"
+        value={formatApproximatePrice(price.lt(yearLow) ? price : yearLow)}
+      />
+    </>
+  );
+}
+
+function HistoryStats({ symbol, stats: { yearHigh, yearLow, yearChangePct, averageVolume } }) {
+  return (
+    <>
+      {yearHigh !== null && <YearRange symbol={symbol} yearHigh={yearHigh} yearLow={yearLow} />}
       {yearChangePct !== null && (
         <DetailRow
           label="1-year change"
@@ -59,7 +72,7 @@ export function KeyStats({ asset }) {
         skeleton={<SkeletonDetails />}
         errorTitle="We couldn't load the other stats"
       >
-        {(stats) => <HistoryStats stats={stats} />}
+        {(stats) => <HistoryStats symbol={asset.symbol} stats={stats} />}
       </QueryView>
       <DetailRow label="Smallest buy" value={asset.fractional ? '$5' : '1 whole share'} />
     </Section>

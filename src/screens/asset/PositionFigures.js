@@ -1,9 +1,5 @@
 import { formatUnits } from '../../../domain/assets.js';
-import {
-  formatApproximatePrice,
-  formatCents,
-  formatPercent,
-} from '../../../domain/formatNumber.js';
+import { formatApproximatePrice, formatPercent } from '../../../domain/formatNumber.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { getChangeColor } from '../../components/tones.js';
 import { useBalanceFormat } from '../../hooks/useBalanceFormat.js';
@@ -21,9 +17,7 @@ export function PositionFigures({ holding }) {
       )}
       <DetailRow
         label="Unrealized gain"
-        value={maskText(
-          `${formatCents(gainCents, { signed: true })} (${formatPercent(Math.abs(gainPct))})`,
-        )}
+        value={`${formatBalance(gainCents, { signed: true })} (${formatPercent(Math.abs(gainPct))})`}
         valueColor={getChangeColor(gainCents)}
       />
     </>

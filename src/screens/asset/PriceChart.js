@@ -6,7 +6,7 @@ import {
   formatPriceChange,
 } from '../../../domain/formatNumber.js';
 import { formatAsOf } from '../../../domain/formatTime.js';
-import { MINUTE_MS } from '../../../domain/time.js';
+import { MINUTE_MS, getNewYorkDate } from '../../../domain/time.js';
 import { ChangeLine } from '../../components/KeyFigure.js';
 import { Column } from '../../components/Layout.js';
 import { RANGE_DESCRIPTIONS, RangeChart, formatPointTime } from '../../components/RangeChart.js';
@@ -28,6 +28,12 @@ function PriceChange({ price, startPrice, caption }) {
       caption={caption}
     />
   );
+}
+
+/** On a weekend or before the open, the 1D range is an earlier day's. */
+function describeRange({ range, quote, nowMs }) {
+  const isEarlierDay = quote && getNewYorkDate(Date.parse(quote.asOf)) < getNewYorkDate(nowMs);
+  return range === '1D' && isEarlierDay ? 'last trading day' : RANGE_DESCRIPTIONS[range];
 }
 
 function describePrice({ scrubbedPoint, quote, nowMs }) {
@@ -67,7 +73,7 @@ export function PriceChart({ asset }) {
         <PriceChange
           price={(scrubbedPoint ?? quote)?.price}
           startPrice={startPrice}
-          caption={RANGE_DESCRIPTIONS[range]}
+          caption={describeRange({ range, quote, nowMs })}
         />
         <Text variant="caption" color="secondary">
           {timeText}

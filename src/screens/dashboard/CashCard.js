@@ -27,7 +27,7 @@ function AvailableCash({ account, isAccountNamed }) {
       style={styles.availableCash}
     >
       <Row gap={2}>
-        <Row fill wrap gap={5} align="baseline">
+        <Row fill wrap gap={5} align="baseline" style={styles.label}>
           <Text variant="strong">Cash available</Text>
           {isAccountNamed && (
             <Text variant="caption" color="secondary">
@@ -87,4 +87,7 @@ export function CashCard({ dashboard }) {
   );
 }
 
-const styles = StyleSheet.create({ availableCash: { marginVertical: -9 } });
+const styles = StyleSheet.create({
+  availableCash: { marginVertical: -9 },
+  label: { marginRight: 10 },
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { MINIMUM_AMOUNT_CENTS } from '../../../domain/accounts.js';
 import { Button, TextButton } from '../../components/Button.js';
 import { IconCircle } from '../../components/Icon.js';
@@ -25,7 +26,7 @@ export function StartCard({ cashAvailableCents }) {
   };
 
   return (
-    <Card gap={12}>
+    <Card gap={12} style={styles.card}>
       <Row gap={12}>
         <IconCircle name="sprout-outline" size={48} color="accent" background="accentTint" />
         <Column fill>
@@ -37,10 +38,12 @@ export function StartCard({ cashAvailableCents }) {
           </Text>
         </Column>
       </Row>
-      <Row wrap gap={16}>
+      <Column>
         <Button compact {...(canInvest ? discoverAction : depositAction)} />
-        <TextButton {...(canInvest ? depositAction : discoverAction)} />
-      </Row>
+        <TextButton align="center" {...(canInvest ? depositAction : discoverAction)} />
+      </Column>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingBottom: 2 } });

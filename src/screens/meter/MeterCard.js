@@ -12,6 +12,7 @@ import { Text } from '../../components/Text.js';
 import { Touchable } from '../../components/Touchable.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { useGetBacktestQuery } from '../../store/api/meterApi.js';
+import { TEXT_VARIANTS } from '../../theme/typography.js';
 import { FactorRow } from './FactorRow.js';
 import { NotEnoughHistory } from './NotEnoughHistory.js';
 import { ScoreSummary } from './ScoreSummary.js';
@@ -44,7 +45,7 @@ function describeTrackRecord({ from, startCents, meter, hold, isSimulated }) {
 function TrackRecordLink({ symbol, onPress }) {
   const { currentData: backtest } = useGetBacktestQuery({ symbol, range: DEFAULT_BACKTEST_RANGE });
   return (
-    <Touchable onPress={onPress}>
+    <Touchable onPress={onPress} style={styles.trackRecord}>
       <Row spread>
         <Text variant="label" weight="regular">
           {backtest ? describeTrackRecord(backtest) : 'See how it has done against buy and hold'}
@@ -107,5 +108,9 @@ export function MeterCard({ symbol, onShowBacktest }) {
   );
 }
 
-// The negative margin keeps a 44-high target from making the summary taller than the gauge.
-const styles = StyleSheet.create({ factorsButton: { marginVertical: -11 } });
+const styles = StyleSheet.create({
+  // The negative margin keeps a 44-high target from making the summary taller than the gauge.
+  factorsButton: { marginVertical: -11 },
+  // Three lines, so that the card keeps its height when the backtest arrives.
+  trackRecord: { minHeight: 3 * TEXT_VARIANTS.label.lineHeight },
+});
