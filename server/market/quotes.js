@@ -1,5 +1,6 @@
 import { isQuoteStale } from '../../domain/assets.js';
 import { roundToCents } from '../../domain/decimal.js';
+import { roundToPercent } from '../../domain/percent.js';
 import { getNowIso } from '../clock.js';
 
 export function findQuote({ db }, symbol) {
@@ -19,7 +20,7 @@ export function serializeQuote({ clock }, quote) {
     price: quote.price,
     priceCents: roundToCents(quote.price),
     previousClose: quote.previousClose,
-    changePct: Math.round(changeRatio * 10_000) / 100,
+    changePct: roundToPercent(changeRatio),
     asOf: quote.asOf,
     stale: isQuoteStale(quote, clock.now()),
   };
