@@ -23,22 +23,27 @@ function convertPartnerRefusal(error, _request, _response, next) {
 /** The controls under /sandbox. docs/sandbox.md describes each. */
 export function createControlRouter(sandbox) {
   const { context, partner, mailbox, pushRecorder, faultSwitch } = sandbox;
+  const { runWithDownloadsPaused } = sandbox.downloadGate;
   const router = express.Router().use(express.json());
 
-  function addControl(path, schema, runControl, syncOptions) {
+  async function runBetweenSyncs(action, syncOptions) {
+    await syncSandbox(sandbox, syncOptions);
+    const result = await action();
+    await syncSandbox(sandbox, syncOptions);
+    return result ?? { now: getNowIso(context) };
+  }
+
+  function addControl(path, schema, runControl) {
     router.post(path, async ({ body, params }, response) => {
       const input = parseInput(schema, { ...body, ...params });
-      await syncSandbox(sandbox, syncOptions);
-      const result = await runControl(input);
-      await syncSandbox(sandbox, syncOptions);
-      response.json(result ?? { now: getNowIso(context) });
+      response.json(await runWithDownloadsPaused(() => runBetweenSyncs(() => runControl(input))));
     });
   }
 
   function addList(path, listItems) {
     router.get(path, async ({ query }, response) => {
       const { email } = parseInput(schemas.recipientSchema, query);
-      await syncSandbox(sandbox);
+      await runWithDownloadsPaused(() => syncSandbox(sandbox));
       response.json({ items: listItems(email), next: null });
     });
   }
@@ -58,12 +63,12 @@ export function createControlRouter(sandbox) {
     await syncSandbox(sandbox, FULL_SYNC);
     response.json({ now: getNowIso(context) });
   });
-  addControl(
-    '/clock',
-    schemas.clockSchema,
-    ({ now, idle }) => moveClock(sandbox, Date.parse(now), { idle }),
-    FULL_SYNC,
-  );
+  router.post('/clock', async ({ body }, response) => {
+    const { now, idle } = parseInput(schemas.clockSchema, body);
+    response.json(
+      await runBetweenSyncs(() => moveClock(sandbox, Date.parse(now), { idle }), FULL_SYNC),
+    );
+  });
   addControl('/investors', schemas.investorSchema, (input) => createInvestor(sandbox, input));
   addControl('/staff', schemas.emptySchema, () => createStaff(sandbox));
   addControl('/quotes', schemas.quoteSchema, partner.publishQuote);

@@ -9,6 +9,7 @@ import { VIDEO_DIRECTORY, VIDEO_URL_PATH } from '../lessons/lessons.js';
 import { createPanelRouter } from '../panel/panelRouter.js';
 import { startWithCleanup } from './cleanup.js';
 import { createControlRouter } from './controlRouter.js';
+import { createDownloadGate } from './downloadGate.js';
 import { closeHttpServer, listenOnLoopback } from './loopback.js';
 import { syncSandbox } from './sync.js';
 
@@ -24,7 +25,8 @@ export function startServer(standIns, options) {
     const db = openDatabase(databasePath);
     // The empty write resolves after every write that is still queued.
     addCleanup(() => db.write(() => {}).then(db.close));
-    const partner = createPartnerClient(partnerLink);
+    const downloadGate = createDownloadGate();
+    const partner = downloadGate.wrapPartnerClient(createPartnerClient(partnerLink));
     const sockets = createSocketHub();
     const push = pushRecorder.wrapPush(createSocketPush(sockets));
     const { app, context } = createServer({
@@ -40,7 +42,7 @@ export function startServer(standIns, options) {
     // Closing the client ends a job that is waiting for the partner's reply.
     addCleanup(() => Promise.all([context.scheduler.stop(), partner.close()]));
 
-    const sandbox = { ...standIns, context };
+    const sandbox = { ...standIns, context, downloadGate };
     const devApp = express()
       .disable('x-powered-by')
       .use(VIDEO_URL_PATH, express.static(VIDEO_DIRECTORY))

@@ -7,8 +7,9 @@ const MAX_CONCURRENT_UPDATES = 16;
 /** Runs `task` for every tradable asset. A failure stops no other task, and is thrown at the end. */
 export async function runForEachTradableAsset(context, signal, task) {
   const limitUpdate = pLimit(MAX_CONCURRENT_UPDATES);
-  // A first download has thousands of bars, so several at once would hold up requests.
-  const limitFirstDownload = pLimit(1);
+  // A first download has thousands of bars, so many at once would hold up requests. With two, one
+  // is fetched while the other is stored.
+  const limitFirstDownload = pLimit(2);
 
   function queueTask(asset) {
     const limit = hasCompletedDownload(context, asset.symbol) ? limitUpdate : limitFirstDownload;

@@ -3,9 +3,11 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, it } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import { seedSandbox } from '../../dev/seed/seedSandbox.js';
 import { TEST_LOGINS } from '../../dev/seed/testLogins.js';
 import { createClockSetting, findTradingTimeMs, openClock } from '../../dev/stack/clock.js';
+import { createDownloadGate } from '../../dev/stack/downloadGate.js';
 import { startTestStack } from '../support/testStack.js';
 
 async function startStackForTest(testContext, options) {
@@ -100,6 +102,17 @@ describe('sandbox controls', () => {
       items.map(({ subject, text }) => [subject, text.trim()]),
       [['Your code', '123456']],
     );
+  });
+});
+
+describe('download gate', () => {
+  it('starts a download only after the control in progress has ended', async () => {
+    const { wrapPartnerClient, runWithDownloadsPaused } = createDownloadGate();
+    const calls = [];
+    const client = wrapPartnerClient({ listDailyBars: () => calls.push('download') });
+    runWithDownloadsPaused(() => setImmediate().then(() => calls.push('control')));
+    await client.listDailyBars('INTC');
+    assert.deepEqual(calls, ['control', 'download']);
   });
 });
 
