@@ -49,10 +49,14 @@ async function startFromEnvironment() {
 }
 
 // npm forwards Ctrl-C, so the signal can arrive twice. The listeners stay to absorb the second.
-const stopSignal = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+function waitForStopSignal() {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}
 
 try {
+  // A signal during startup ends the process at once, and the next start seeds again.
   const stack = await startFromEnvironment();
+  const stopSignal = waitForStopSignal();
   printWelcome(stack);
   await stopSignal;
   await stack.stop();
