@@ -6,5 +6,6 @@ function serializeError({ name, code, message, stack }) {
 }
 
 export function createLogger(level) {
-  return pino({ level, serializers: { err: serializeError } });
+  // A buffered destination retries its last flush for ever if the log's reader has gone.
+  return pino({ level, serializers: { err: serializeError } }, pino.destination({ sync: true }));
 }
