@@ -12,9 +12,11 @@ Decimal.RM = Decimal.roundDown;
 Decimal.NE = -1e6;
 Decimal.PE = 1e6;
 
+const CENTS_PER_DOLLAR = Decimal(100);
+
 function convertToCents(dollars, roundingMode) {
   // Adding 0 turns -0 into 0.
-  return Decimal(dollars).times(100).round(0, roundingMode).toNumber() + 0;
+  return Decimal(dollars).times(CENTS_PER_DOLLAR).round(0, roundingMode).toNumber() + 0;
 }
 
 export function ceilToCents(dollars) {

@@ -8,7 +8,7 @@ import { parseInput } from '../http/validation.js';
 import { addFeedJobs } from '../partner/feedJobs.js';
 import { listAssets, requireAsset } from './assets.js';
 import { createMarketFeed } from './marketFeed.js';
-import { findQuote, listQuotes, serializeQuote } from './quotes.js';
+import { getFirstQuotePageJson, getQuotePage } from './quotePages.js';
 import { addWatchlistRoutes } from './watchlistRoutes.js';
 
 const assetQuerySchema = offsetPageQuerySchema.extend({
@@ -27,10 +27,9 @@ const quoteQuerySchema = offsetPageQuerySchema.extend({
 export function registerMarket(context, { investor: router }) {
   router.get('/quotes', (request, response) => {
     const query = parseInput(quoteQuerySchema, request.query);
-    const quotes = query.symbols
-      ? query.symbols.map((symbol) => findQuote(context, symbol)).filter(Boolean)
-      : listQuotes(context);
-    response.json(createOffsetPage(quotes, query, (quote) => serializeQuote(context, quote)));
+    const isFirstPage = !query.symbols && query.cursor === 0 && query.limit === MAX_PAGE_SIZE;
+    if (isFirstPage) response.type('json').send(getFirstQuotePageJson(context));
+    else response.json(getQuotePage(context, query));
   });
 
   router.get('/assets', (request, response) => {

@@ -10,7 +10,7 @@ export function findQuote({ db }, symbol) {
 }
 
 export function listQuotes({ db }) {
-  return db.all('SELECT * FROM quotes');
+  return db.readCached('quotes', 'all', () => db.all('SELECT * FROM quotes'));
 }
 
 export function serializeQuote({ clock }, quote) {

@@ -12,7 +12,7 @@ import { computeScoreSeries } from './scoreSeries.js';
 
 const { models } = readModelFile();
 // Scoring is nearly all of a backtest's cost, and is the same for every date range.
-const scoredHistories = new LRUCache({ max: 32 });
+const scoredHistories = new LRUCache({ max: 16 });
 
 /** Calls `read` on one snapshot. No connection stays open, so the server's is the last to close. */
 function readSnapshot(databasePath, read) {

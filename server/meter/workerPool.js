@@ -1,5 +1,4 @@
 import { Piscina } from 'piscina';
-import { MINUTE_MS } from '../../domain/time.js';
 
 let pool;
 
@@ -8,9 +7,8 @@ export function runWorkerTask({ db }, name, input) {
   pool ??= new Piscina({
     filename: new URL('./worker.js', import.meta.url).href,
     minThreads: 1,
-    maxThreads: 2,
-    idleTimeout: MINUTE_MS,
-    // V8 lets garbage grow in proportion to these limits. A worker needs about 40 MB.
+    maxThreads: 1,
+    // V8 lets garbage grow in proportion to these limits.
     resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
   });
   return pool.run({ databasePath: db.filePath, ...input }, { name });
