@@ -12,7 +12,7 @@ function describeMarket(asset, quote, nowMs) {
   const { opensAtMs, closesAtMs } = getCurrentOrNextSession(nowMs);
   if (!asset.tradable) return { icon: 'cancel', color: 'loss', text: 'Not available to trade' };
   if (!isAssetMarketOpen(asset, nowMs)) {
-    const text = `Market closed. Opens ${formatRelativeTime(toIsoTime(opensAtMs), nowMs)}`;
+    const text = `Market closed until ${formatRelativeTime(toIsoTime(opensAtMs), nowMs)}`;
     return { icon: 'weather-night', color: 'secondary', text };
   }
   if (quote && isQuoteStale(quote, nowMs)) {

@@ -8,9 +8,8 @@ import { IconButton } from '../../../src/components/Button.js';
 import { Column, Row } from '../../../src/components/Layout.js';
 import { QueryView } from '../../../src/components/QueryView.js';
 import { Section } from '../../../src/components/Section.js';
-import { Skeleton } from '../../../src/components/Skeleton.js';
+import { SkeletonCard } from '../../../src/components/Skeleton.js';
 import { Text } from '../../../src/components/Text.js';
-import { RADII } from '../../../src/theme/metrics.js';
 import { TextCell, createTimeColumn } from '../../components/cells.js';
 import { Page } from '../../components/Page.js';
 import { QueryTable } from '../../components/QueryTable.js';
@@ -49,7 +48,7 @@ const NO_RUNS = {
   title: 'No runs yet',
   message: 'Preview a run above, then post it.',
 };
-const CARDS_SKELETON = <Skeleton height={254} radius={RADII.card} />;
+const CARDS_SKELETON = <SkeletonCard height={254} />;
 
 function MonthRuns({ lastFinishedPeriod }) {
   const [selectedPeriod, setSelectedPeriod] = useState(null);

@@ -65,25 +65,23 @@ export function CashCard({ dashboard }) {
   const interestCents = dashboard.interestCentsByAccount[account.id] ?? 0;
 
   return (
-    <>
-      <Card>
-        {hasAccountChoice && (
-          <ChipGroup
-            label="Account"
-            layout="scroll"
-            options={accountOptions}
-            value={account.id}
-            onChange={selectAccount}
-          />
-        )}
-        <AvailableCash account={account} isAccountNamed={!hasAccountChoice} />
-        <DetailRow label="Held for open orders" value={formatBalance(account.cashReservedCents)} />
-        <DetailRow label="Interest this month" value={formatBalance(interestCents)} />
-        <MatchEstimate dashboard={dashboard} />
-        <FdicNote />
-      </Card>
+    <Card>
+      {hasAccountChoice && (
+        <ChipGroup
+          label="Account"
+          layout="scroll"
+          options={accountOptions}
+          value={account.id}
+          onChange={selectAccount}
+        />
+      )}
       <PendingMoneyNotices account={account} />
-    </>
+      <AvailableCash account={account} isAccountNamed={!hasAccountChoice} />
+      <DetailRow label="Held for open orders" value={formatBalance(account.cashReservedCents)} />
+      <DetailRow label="Interest this month" value={formatBalance(interestCents)} />
+      <MatchEstimate dashboard={dashboard} />
+      <FdicNote />
+    </Card>
   );
 }
 

@@ -15,7 +15,7 @@ import { PermissionBanner } from './PermissionBanner.js';
 
 const KIND_DESCRIPTIONS = {
   alert: 'Prices and meter signals you watch',
-  order: 'Fills, rejections and expiries',
+  order: 'Fills, rejections and expirations',
   transfer: 'Failed and returned transfers',
   account: 'Dividends, splits and other changes',
 };

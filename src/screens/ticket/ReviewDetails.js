@@ -45,7 +45,7 @@ export function ReviewDetails({ request, terms, market: { account, quote, nowMs 
             <DetailRow label="Starts working" value={formatRelativeTime(terms.startsAt, nowMs)} />
           )}
           <DetailRow
-            label="Ends if unfilled"
+            label="Expires"
             value={isLimit ? formatRelativeTime(terms.expiresAt, nowMs) : 'after 2 minutes'}
           />
         </>
