@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
-import { Animated, Modal, PanResponder, ScrollView, View } from 'react-native';
+import { Animated, PanResponder, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADII } from '../theme/metrics.js';
 import { createThemedStyles } from '../theme/theme.js';
 import { IconButton } from './Button.js';
 import { Row } from './Layout.js';
+import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
 
 const DISMISS_DRAG_DISTANCE = 80;
@@ -40,47 +41,38 @@ export function Sheet({ title, onClose, children }) {
   const { translateY, panHandlers } = useDragToDismiss(onClose);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View style={styles.backdrop}>
-        {/* A plain View is no focus stop. Screen readers and keyboards have the Close button. */}
-        <View
-          style={styles.dismissArea}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <Animated.View
-          style={[styles.sheet, { transform: [{ translateY }] }]}
-          onAccessibilityEscape={onClose}
+    <Overlay label={title} onClose={onClose}>
+      {/* A plain View is no focus stop. Screen readers and keyboards have the Close button. */}
+      <View
+        style={styles.dismissArea}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <Animated.View
+        style={[styles.sheet, { transform: [{ translateY }] }]}
+        onAccessibilityEscape={onClose}
+      >
+        <View style={styles.dragArea} {...panHandlers}>
+          <View style={styles.handle} />
+          <Row spread style={styles.header}>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </Row>
+        </View>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
         >
-          <View style={styles.dragArea} {...panHandlers}>
-            <View style={styles.handle} />
-            <Row spread style={styles.header}>
-              <Text variant="title" role="heading">
-                {title}
-              </Text>
-              <IconButton icon="close" label="Close" onPress={onClose} />
-            </Row>
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + GUTTER }]}
-          >
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </View>
-    </Modal>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </Overlay>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   dismissArea: { flex: 1 },
   sheet: {
     maxHeight: '88%',
