@@ -1,10 +1,9 @@
-import { View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { RADII } from '../theme/metrics.js';
 import { createThemedStyles } from '../theme/theme.js';
 import { ErrorBanner } from './Banner.js';
 import { Button } from './Button.js';
 import { Row } from './Layout.js';
-import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
 
 /** Asks before an action. It is open for as long as it is mounted, and shows a failed `error`. */
@@ -22,32 +21,46 @@ export function ConfirmDialog({
 }) {
   const styles = useStyles();
   return (
-    <Overlay label={title} onClose={onCancel} style={styles.backdrop}>
-      <View style={styles.dialog}>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        {Boolean(message) && <Text color="secondary">{message}</Text>}
-        {children}
-        <ErrorBanner error={error} />
-        <Row gap={10} align="stretch">
-          <Button fill compact variant="secondary" label={cancelLabel} onPress={onCancel} />
-          <Button
-            fill
-            compact
-            variant={isDestructive ? 'sell' : 'primary'}
-            label={confirmLabel}
-            isLoading={isLoading}
-            onPress={onConfirm}
-          />
-        </Row>
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <View style={styles.backdrop}>
+        <View style={styles.dialog}>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {Boolean(message) && <Text color="secondary">{message}</Text>}
+          {children}
+          <ErrorBanner error={error} />
+          <Row gap={10} align="stretch">
+            <Button fill compact variant="secondary" label={cancelLabel} onPress={onCancel} />
+            <Button
+              fill
+              compact
+              variant={isDestructive ? 'sell' : 'primary'}
+              label={confirmLabel}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+          </Row>
+        </View>
       </View>
-    </Overlay>
+    </Modal>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  backdrop: { alignItems: 'center', justifyContent: 'center', padding: 12 },
+  backdrop: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 12,
+    backgroundColor: colors.backdrop,
+  },
   dialog: {
     width: '100%',
     maxWidth: 440,

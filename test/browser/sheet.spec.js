@@ -12,7 +12,8 @@ test('tapping above a sheet closes it', async ({ page }) => {
   await expect(page.getByRole('radiogroup')).toBeHidden();
 });
 
-test('dragging a sheet down closes it', async ({ page }) => {
+test('dragging the handle down closes a sheet', async ({ page }) => {
+  await page.getByTestId('DraggableIcon').hover();
   await page.mouse.down();
   await page.mouse.move(100, page.viewportSize().height - 1, { steps: 4 });
   await page.mouse.up();
