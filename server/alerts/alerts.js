@@ -86,16 +86,16 @@ export function scaleAlertLevels(context, { symbol, ratio }) {
      WHERE symbol = ? AND kind IN ('price_above', 'price_below')`,
     symbol,
   );
-  for (const { id, userId, threshold } of alerts) {
-    const level = scalePriceForSplit(threshold, ratio);
-    db.run(
-      'UPDATE alerts SET threshold = ?, thresholdKey = ? WHERE userId = ? AND id = ?',
-      level,
-      encodeThresholdKey(level),
-      userId,
-      id,
-    );
-  }
+  const scaledAlerts = alerts.map((alert) => {
+    const threshold = scalePriceForSplit(alert.threshold, ratio);
+    return { ...alert, threshold, thresholdKey: encodeThresholdKey(threshold) };
+  });
+  // One statement: thousands of them inside one savepoint take quadratic time in SQLite.
+  db.run(
+    `UPDATE alerts SET threshold = value ->> 'threshold', thresholdKey = value ->> 'thresholdKey'
+     FROM json_each(?) WHERE userId = value ->> 'userId' AND alerts.id = value ->> 'id'`,
+    JSON.stringify(scaledAlerts),
+  );
   for (const userId of new Set(alerts.map((alert) => alert.userId))) {
     publishToUser(context, userId, 'alerts', () => null);
   }
