@@ -1,6 +1,6 @@
 import { Piscina } from 'piscina';
 
-const CHECKPOINT_INTERVAL_MS = 100;
+const CHECKPOINT_INTERVAL_MS = 1000;
 // The log restarts only if a checkpoint catches up with the writer. If the worker's never do, the
 // writer finishes one itself at this size, and has only the last few commits left to copy.
 const MAX_LOG_PAGE_COUNT = 20_000;

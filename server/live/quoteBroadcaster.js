@@ -1,4 +1,4 @@
-const SOCKETS_PER_SLICE = 50;
+const SOCKETS_PER_SLICE = 100;
 
 /**
  * Returns broadcastQuotes({ now, items }). Each event-loop turn writes to one slice of the sockets.
