@@ -3,6 +3,12 @@ function compareNewestFirst(first, second) {
   return first.createdAt < second.createdAt ? 1 : -1;
 }
 
+function getKindCondition(kind) {
+  if (kind === null) return '';
+  // SQLite uses the partial index ledger_by_kind only if the query repeats its condition.
+  return kind === 'trade' ? 'AND kind = :kind' : "AND kind = :kind AND kind != 'trade'";
+}
+
 /**
  * Ledger entries of several accounts, newest first, with one row more than `limit` if there is one.
  * `cursor` is the id of the previous page's last entry. Each account is read along its own index.
@@ -16,7 +22,7 @@ export function listLedgerEntries({ db }, accounts, { kind = null, symbol = null
            orderId, transferId, createdAt
          FROM ledger_entries
          WHERE accountId = :accountId AND (createdAt, id) < (:cursorTime, :cursor)
-           ${kind ? 'AND kind = :kind' : ''} ${symbol ? 'AND symbol = :symbol' : ''}
+           ${getKindCondition(kind)} ${symbol ? 'AND symbol = :symbol' : ''}
          ORDER BY createdAt DESC, id DESC LIMIT :limit + 1`,
         { accountId: account.id, kind, symbol, cursorTime: cursorTime ?? cursor, cursor, limit },
       ),

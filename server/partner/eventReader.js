@@ -27,14 +27,22 @@ function applyOrSetAside(context, event) {
   }
 }
 
-function applyEventPage(context, events) {
-  let eventSequence = getEventSequence(context);
-  // A concurrent read may already have applied part of this page.
-  for (const event of events.filter(({ sequence }) => sequence > eventSequence)) {
-    applyOrSetAside(context, event);
-    eventSequence = Math.max(eventSequence, event.sequence);
-  }
-  context.db.run('UPDATE partner_cursor SET eventSequence = ?', eventSequence);
+function applyNextEvent(context, event, previousSequence) {
+  const eventSequence = getEventSequence(context);
+  // A concurrent read has applied this event, or the write of the one before has failed.
+  if (eventSequence >= event.sequence || eventSequence < previousSequence) return;
+  applyOrSetAside(context, event);
+  context.db.run('UPDATE partner_cursor SET eventSequence = ?', event.sequence);
+}
+
+// The writes share one commit. They are separate because SQLite walks a write's whole undo journal
+// after each statement, which makes one long write quadratic.
+function applyEventPage(context, events, after) {
+  return Promise.all(
+    events.map((event, index) =>
+      context.db.write(() => applyNextEvent(context, event, events[index - 1]?.sequence ?? after)),
+    ),
+  );
 }
 
 /** An event can name an asset that was listed after the catalogue was last read. */
@@ -54,12 +62,12 @@ async function fetchUnknownAssets(context, events, signal) {
 
 /** Applies every event after the stored cursor. The cursor commits together with the effects. */
 export async function readEvents(context, { signal, waitMs = 0 }) {
-  const { db, partner } = context;
+  const { partner } = context;
   let events;
   do {
     const after = getEventSequence(context);
     ({ events } = await partner.listEvents({ after, limit: PAGE_SIZE, waitMs, signal }));
     await fetchUnknownAssets(context, events, signal);
-    if (events.length > 0) await db.write(() => applyEventPage(context, events));
+    await applyEventPage(context, events, after);
   } while (events.length === PAGE_SIZE);
 }

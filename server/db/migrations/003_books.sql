@@ -182,9 +182,8 @@ CREATE TABLE ledger_entries (
 ) STRICT;
 
 CREATE INDEX ledger_by_account ON ledger_entries (accountId, createdAt);
-CREATE INDEX ledger_by_kind ON ledger_entries (accountId, kind, createdAt);
-CREATE INDEX ledger_by_symbol ON ledger_entries (accountId, symbol, createdAt)
-  WHERE symbol IS NOT NULL;
+-- Trades are most of a long ledger, so ledger_by_account finds them, and a fill writes a page less.
+CREATE INDEX ledger_by_kind ON ledger_entries (accountId, kind, createdAt) WHERE kind != 'trade';
 CREATE UNIQUE INDEX ledger_by_reference ON ledger_entries (reference, accountId)
   WHERE reference IS NOT NULL;
 
