@@ -3,6 +3,10 @@ import { idSchema } from './schemas.js';
 
 export const LESSON_CATEGORY_LABELS = { basics: 'Basics', advanced: 'Advanced' };
 export const LESSON_CATEGORIES = Object.keys(LESSON_CATEGORY_LABELS);
+export const LESSON_CATEGORY_OPTIONS = LESSON_CATEGORIES.map((value) => ({
+  value,
+  label: LESSON_CATEGORY_LABELS[value],
+}));
 export const COMPLETION_PCT = 90;
 export const MAX_PLAYED_RANGE_COUNT = 500;
 

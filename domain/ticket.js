@@ -1,15 +1,9 @@
 // The order ticket's rules. Its `values` are { accountId, side, type, limitPrice, sizeUnit, size,
 // timeInForce }, where limitPrice and size are typed text and sizeUnit is 'dollars' or 'units'.
 // `market` is previewOrder()'s input without the request.
-import { getTickSize } from './assets.js';
-import {
-  Decimal,
-  PRICE_DECIMALS,
-  QUANTITY_DECIMALS,
-  convertToDollars,
-  floorQuantity,
-} from './decimal.js';
-import { formatPrice } from './formatNumber.js';
+import { getTickSize, isToken } from './assets.js';
+import { Decimal, PRICE_DECIMALS, QUANTITY_DECIMALS, floorQuantity } from './decimal.js';
+import { formatCents, formatPrice } from './formatNumber.js';
 import { previewOrder } from './orderPreview.js';
 import { getUnfilledQuantity } from './orderProgress.js';
 import { orderRequestSchema } from './orderRequest.js';
@@ -26,10 +20,6 @@ function parseTypedSize({ size, sizeUnit }) {
   return sizeUnit === 'dollars'
     ? parseTypedCents(size)
     : parseTypedAmount(size, { maxDecimals: QUANTITY_DECIMALS });
-}
-
-function formatTypedDollars(cents) {
-  return formatPrice(convertToDollars(cents));
 }
 
 function getTicketField(requestField) {
@@ -98,7 +88,7 @@ export function stepLimitPrice(text, direction, { asset, quote }) {
 
 /** One share, or for a token the power of ten that is worth between $1 and $10. */
 function getUnitStep({ asset, quote }) {
-  if (asset.class !== 'crypto' || !quote) return Decimal(1);
+  if (!isToken(asset) || !quote) return Decimal(1);
   return Decimal(10).pow(Math.max(-QUANTITY_DECIMALS, -Decimal(quote.price).e));
 }
 
@@ -106,7 +96,7 @@ export function stepSize(values, direction, market) {
   const { cents = 0, value = 0 } = parseTypedSize(values);
   if (values.sizeUnit === 'dollars') {
     const steppedCents = cents + direction * DOLLAR_STEP * 100;
-    return steppedCents > 0 ? formatTypedDollars(steppedCents) : '';
+    return steppedCents > 0 ? formatCents(steppedCents) : '';
   }
   const quantity = getUnitStep(market).times(direction).plus(value);
   return quantity.gt(0) ? quantity.toString() : '';
@@ -134,8 +124,7 @@ export function getSizeForPercent(values, percent, market) {
     return { sizeUnit: 'units', size };
   }
   const budgetCents = Math.floor((account.cashAvailableCents * percent) / 100);
-  if (values.sizeUnit === 'dollars')
-    return { sizeUnit: 'dollars', size: formatTypedDollars(budgetCents) };
+  if (values.sizeUnit === 'dollars') return { sizeUnit: 'dollars', size: formatCents(budgetCents) };
   const capPrice = getBuyCapPrice(values, market);
   const size = capPrice
     ? roundToTradableQuantity(getAffordableQuantity(budgetCents, capPrice), asset)
@@ -147,7 +136,7 @@ export function getSizeForPercent(values, percent, market) {
 export function getRemainderValues(order) {
   const size =
     order.quantity === null
-      ? { sizeUnit: 'dollars', size: formatTypedDollars(order.amountCents - order.executedCents) }
+      ? { sizeUnit: 'dollars', size: formatCents(order.amountCents - order.executedCents) }
       : { sizeUnit: 'units', size: getUnfilledQuantity(order) };
   const { accountId, type, timeInForce } = order;
   return { accountId, type, timeInForce, limitPrice: formatPrice(order.limitPrice), ...size };

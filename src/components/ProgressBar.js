@@ -1,11 +1,12 @@
 import { View } from 'react-native';
+import { sumBy } from '../../domain/portfolio.js';
 import { createThemedStyles, useTheme } from '../theme/theme.js';
 
 /** A bar of proportional parts. Each of `segments` is { color, size }. */
 export function SegmentedBar({ segments, ...props }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const totalSize = segments.reduce((sum, { size }) => sum + size, 0);
+  const totalSize = sumBy(segments, ({ size }) => size);
   return (
     <View style={[styles.bar, totalSize === 0 && styles.emptyBar]} {...props}>
       {segments

@@ -1,16 +1,11 @@
 import { useController } from 'react-hook-form';
-import { LESSON_CATEGORY_LABELS } from '../../../domain/lessons.js';
+import { LESSON_CATEGORY_OPTIONS } from '../../../domain/lessons.js';
 import { ChipGroup } from '../../../src/components/ChipGroup.js';
 import { Column, Row } from '../../../src/components/Layout.js';
 import { SwitchRow } from '../../../src/components/SwitchRow.js';
 import { Text } from '../../../src/components/Text.js';
 import { FormTextField } from '../../../src/components/TextField.js';
 import { FormTextArea } from '../../components/FormTextArea.js';
-
-const CATEGORY_OPTIONS = Object.entries(LESSON_CATEGORY_LABELS).map(([value, label]) => ({
-  value,
-  label,
-}));
 
 export function LessonFields({ control }) {
   const { field: category } = useController({ control, name: 'category' });
@@ -25,7 +20,7 @@ export function LessonFields({ control }) {
         </Text>
         <ChipGroup
           label="Category"
-          options={CATEGORY_OPTIONS}
+          options={LESSON_CATEGORY_OPTIONS}
           value={category.value}
           onChange={category.onChange}
         />

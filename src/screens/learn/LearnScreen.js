@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { LESSON_CATEGORIES, LESSON_CATEGORY_LABELS } from '../../../domain/lessons.js';
+import { LESSON_CATEGORIES, LESSON_CATEGORY_OPTIONS } from '../../../domain/lessons.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { Column } from '../../components/Layout.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
@@ -11,11 +11,6 @@ import { TextTabs } from '../../components/TextTabs.js';
 import { ROUTES } from '../../navigation/routes.js';
 import { useGetLessonsQuery } from '../../store/api/lessonsApi.js';
 import { LessonCard } from './LessonCard.js';
-
-const CATEGORY_OPTIONS = LESSON_CATEGORIES.map((value) => ({
-  value,
-  label: LESSON_CATEGORY_LABELS[value],
-}));
 
 function LessonList({ lessons, onOpen }) {
   if (lessons.length === 0) {
@@ -63,7 +58,7 @@ export function LearnScreen({ navigation }) {
 
   return (
     <Screen title="Learn" isRefreshable>
-      <TextTabs options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
+      <TextTabs options={LESSON_CATEGORY_OPTIONS} value={category} onChange={setCategory} />
       <QueryView query={lessonsQuery} skeleton={<LessonListSkeleton />}>
         {(lessons) => (
           <LessonList

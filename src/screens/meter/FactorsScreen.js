@@ -1,5 +1,6 @@
 import { NOT_ADVICE } from '../../../domain/disclosures.js';
 import { formatDateTime } from '../../../domain/formatTime.js';
+import { sumBy } from '../../../domain/portfolio.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Card, Divider } from '../../components/Layout.js';
 import { QueryView } from '../../components/QueryView.js';
@@ -17,7 +18,7 @@ import { useMeterScoreQuery } from './useMeterQueries.js';
 
 function FactorGroup({ group, allFactors }) {
   const factors = allFactors.filter((factor) => factor.group === group.id);
-  const subtotal = factors.reduce((sum, { contribution }) => sum + contribution, 0).toFixed(1);
+  const subtotal = sumBy(factors, ({ contribution }) => contribution).toFixed(1);
   const subtotalText = (
     <Text variant="heading" color={getChangeColor(subtotal)} numeric>
       {formatPoints(subtotal, 1)}

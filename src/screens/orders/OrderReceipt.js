@@ -2,6 +2,7 @@ import { formatUnits } from '../../../domain/assets.js';
 import { formatCents } from '../../../domain/formatNumber.js';
 import { formatWeekdayDate } from '../../../domain/formatTime.js';
 import { getCashReceipt, getUnfilledQuantity, isOrderOpen } from '../../../domain/orderProgress.js';
+import { sumBy } from '../../../domain/portfolio.js';
 import { DetailRow } from '../../components/DetailRow.js';
 import { Card, Divider } from '../../components/Layout.js';
 import { Section } from '../../components/Section.js';
@@ -39,7 +40,7 @@ function BuyReceipt({ order }) {
 function SaleReceipt({ order }) {
   const { asset, fills } = order;
   const unsoldQuantity = getUnfilledQuantity(order);
-  const gainCents = fills.reduce((sum, fill) => sum + fill.realizedGainCents, 0);
+  const gainCents = sumBy(fills, (fill) => fill.realizedGainCents);
   const settlesOn = fills.at(-1)?.settlesOn;
   return (
     <Section title="What your sale brought in" gap={6}>
